@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { type Entry, entrySchema, FUTURE_TIME_MESSAGE, isInFuture } from '@/core/entries/entry';
+
+export const MAX_BATCH_SIZE = 1000;
+
+const rejectionSchema = z.object({ id: z.string(), reason: z.string() });
+export type Rejection = z.infer<typeof rejectionSchema>;
+
+export const batchResultSchema = z.object({
+  saved: z.number(),
+  duplicates: z.number(),
+  rejected: z.array(rejectionSchema),
+});
+export type BatchResult = z.infer<typeof batchResultSchema>;
+
+const anyIdSchema = z.object({ id: z.string().max(100) }).catch({ id: '' });
+
+const nameTheField: z.core.$ZodErrorMap = (issue) =>
+  `The ${issue.path?.join('.') || 'entry'} is missing or not valid.`;
+
+/** Each entry is judged alone, so that a bad one never costs the rest of its batch. */
+export function checkBatch(
+  candidates: unknown[],
+  now: Date,
+): { valid: Entry[]; rejected: Rejection[] } {
+  const valid: Entry[] = [];
+  const rejected: Rejection[] = [];
+  for (const candidate of candidates) {
+    const { data: entry, error } = entrySchema.safeParse(candidate, { error: nameTheField });
+    if (error) {
+      rejected.push({
+        id: anyIdSchema.parse(candidate).id,
+        reason: error.issues[0]?.message ?? error.message,
+      });
+    } else if (isInFuture(entry, now)) {
+      rejected.push({ id: entry.id, reason: FUTURE_TIME_MESSAGE });
+    } else {
+      valid.push(entry);
+    }
+  }
+  return { valid, rejected };
+}
