@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import { providerSchema, sessionSchema } from '@/core/accounts/session';
+import { profileSchema, userSchema } from '@/core/accounts/user';
+import { describeUser, updateProfile } from '@/server/accounts/profile';
+import { endSession, startSession } from '@/server/accounts/sessions';
+import { findOrCreateUser } from '@/server/accounts/users';
+import { type Api, doneSchema } from '@/server/http/api';
+import { bearerToken } from '@/server/http/guard';
+import type { ServerServices } from '@/server/services';
+
+export function accountRoutes(api: Api, { db, now, identity }: ServerServices): void {
+  api.get('/v1/auth/provider', {
+    config: { isPublic: true },
+    schema: {
+      summary: 'The OpenID Connect provider to sign in with',
+      response: { 200: providerSchema },
+    },
+    handler: async () => ({ issuer: identity.issuer, clientId: identity.clientId }),
+  });
+
+  api.post('/v1/auth/session', {
+    config: { isPublic: true },
+    schema: {
+      summary: "Trade the provider's ID token for a session",
+      body: z.object({ idToken: z.string().max(16_000) }),
+      response: { 200: sessionSchema },
+    },
+    handler: async ({ body }) => {
+      const user = await findOrCreateUser(db, await identity.verify(body.idToken), now());
+      return {
+        token: await startSession(db, user.id, now()),
+        user: await describeUser(db, user, now()),
+      };
+    },
+  });
+
+  api.delete('/v1/auth/session', {
+    schema: { summary: 'Sign out', response: { 200: doneSchema } },
+    handler: async (request) => {
+      await endSession(db, bearerToken(request));
+      return {};
+    },
+  });
+
+  api.get('/v1/me', {
+    schema: { summary: 'The signed-in user', response: { 200: userSchema } },
+    handler: ({ user }) => describeUser(db, user, now()),
+  });
+
+  api.patch('/v1/me', {
+    schema: {
+      summary: 'Change profile fields',
+      body: profileSchema.partial(),
+      response: { 200: userSchema },
+    },
+    handler: async ({ user, body }) =>
+      describeUser(db, await updateProfile(db, user, body, now()), now()),
+  });
+}

@@ -1,0 +1,67 @@
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import Fastify, { type FastifyServerOptions, LogController } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+import type { Api } from '@/server/http/api';
+import { answerError } from '@/server/http/errors';
+import { guardRoutes } from '@/server/http/guard';
+import { notFound, Refusal } from '@/server/http/refusal';
+import { ROUTES } from '@/server/routes';
+import type { ServerServices } from '@/server/services';
+
+const BODY_LIMIT_BYTES = 256 * 1024;
+const REQUESTS_PER_MINUTE = 6000;
+
+export interface ServerOptions {
+  fastify?: FastifyServerOptions;
+  requestsPerMinute?: number;
+  /** Runs before any route is added. */
+  prepare?: (api: Api) => Promise<void>;
+}
+
+export async function buildServer(
+  services: ServerServices,
+  options: ServerOptions = {},
+): Promise<Api> {
+  // A request's address can name a member and a kind of reading, so requests are not logged.
+  const api = Fastify({
+    bodyLimit: BODY_LIMIT_BYTES,
+    logController: new LogController({ disableRequestLogging: true }),
+    ...options.fastify,
+  }).withTypeProvider<ZodTypeProvider>();
+  api.setValidatorCompiler(validatorCompiler);
+  api.setSerializerCompiler(serializerCompiler);
+  api.setErrorHandler(answerError);
+  api.setNotFoundHandler(() => {
+    throw notFound('address');
+  });
+
+  await options.prepare?.(api);
+  await api.register(helmet);
+  await api.register(rateLimit, {
+    global: false,
+    max: options.requestsPerMinute ?? REQUESTS_PER_MINUTE,
+    keyGenerator: (request) => request.user?.id ?? request.ip,
+    errorResponseBuilder: (_request, { after }) =>
+      new Refusal(429, 'too_many_requests', `Too many requests. Try again in ${after}.`),
+  });
+  await api.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Evenkeel API', version: '1' },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+      security: [{ session: [] }],
+    },
+  });
+
+  guardRoutes(api, services);
+  for (const addRoutes of ROUTES) addRoutes(api, services);
+  return api;
+}

@@ -1,0 +1,13 @@
+import type { Db } from '@/server/database/connect';
+import type { EntryChanges } from '@/server/entries/changes';
+import { updateFlags } from '@/server/flags/update';
+
+/** All that depends on entries, brought up to date in the transaction that changed them. */
+export async function followEntryChanges(
+  trx: Db,
+  userId: string,
+  changes: EntryChanges,
+  now: Date,
+): Promise<void> {
+  await updateFlags(trx, userId, changes, now);
+}

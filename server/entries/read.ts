@@ -1,0 +1,83 @@
+import { type SelectQueryBuilder, sql } from 'kysely';
+import { type Entry, type EntryType, entryTypeSchema } from '@/core/entries/entry';
+import type { Period } from '@/core/time';
+import type { Db } from '@/server/database/connect';
+import type { Tables } from '@/server/database/tables';
+import { type Page, type PageQuery, toPage } from '@/server/http/paging';
+import { notFound } from '@/server/http/refusal';
+
+export type EntryQuery = SelectQueryBuilder<Tables, 'entries', Entry>;
+
+/** Every read of whole entries starts here, so none can forget whose they are. */
+export function entriesOf(db: Db, userId: string): EntryQuery {
+  return db
+    .selectFrom('entries')
+    .select([
+      'id',
+      'type',
+      'takenAt',
+      'source',
+      'value',
+      'note',
+      'photoUrl',
+      'deviceRecordId',
+      'origin',
+    ])
+    .where('userId', '=', userId)
+    .$castTo<Entry>();
+}
+
+export function findEntry(db: Db, userId: string, id: string): Promise<Entry> {
+  return entriesOf(db, userId)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('entry'));
+}
+
+/** Oldest first. */
+export function entriesInPeriod(
+  db: Db,
+  userId: string,
+  types: EntryType[],
+  { from, to }: Period,
+): Promise<Entry[]> {
+  return entriesOf(db, userId)
+    .where('type', 'in', types)
+    .where('takenAt', '>=', from)
+    .where('takenAt', '<', to)
+    .orderBy('takenAt')
+    .execute();
+}
+
+export interface HistoryFilter extends PageQuery, Partial<Period> {
+  type?: EntryType;
+}
+
+export async function listEntries(
+  db: Db,
+  userId: string,
+  filter: HistoryFilter,
+): Promise<Page<Entry>> {
+  const { type, from, to, cursor, limit } = filter;
+
+  // The index is ordered by time within a type, so a page is merged from the newest of each type.
+  let newestOfType = entriesOf(db, userId).where('type', '=', sql<EntryType>`wanted.name`);
+  if (from) newestOfType = newestOfType.where('takenAt', '>=', from);
+  if (to) newestOfType = newestOfType.where('takenAt', '<', to);
+  if (cursor) {
+    newestOfType = newestOfType
+      .where('takenAt', '<=', cursor.at)
+      .where(sql<boolean>`(taken_at, id) < (${cursor.at}, ${cursor.id})`);
+  }
+
+  const { rows } = await sql<Entry>`
+    select newest.*
+    from unnest(${type ? [type] : entryTypeSchema.options}::text[]) as wanted (name)
+    cross join lateral ${newestOfType
+      .orderBy('takenAt', 'desc')
+      .orderBy('id', 'desc')
+      .limit(limit + 1)} as newest
+    order by taken_at desc, id desc
+    limit ${limit + 1}
+  `.execute(db);
+  return toPage(rows, limit, (entry) => ({ at: entry.takenAt, id: entry.id }));
+}

@@ -1,0 +1,3 @@
+import type { Services } from '@/wiring/devices/services';
+
+export const services: Services = {};

@@ -1,0 +1,3 @@
+import type { Services } from '@/wiring/logging/services';
+
+export const services: Services = {};
