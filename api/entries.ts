@@ -1,0 +1,77 @@
+import { type InfiniteData, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useAccount } from '@/api/account';
+import { useKeptList, useShelf, useShelfItems } from '@/api/kept';
+import { sendOutbox } from '@/api/outbox';
+import { type Pages, usePages, useRead } from '@/api/requests';
+import { keepSending } from '@/api/retryLoop';
+import type { Entry, EntryType } from '@/core/entries/entry';
+import type { Change } from '@/core/entries/outbox';
+import { OUTBOX, TODAYS_ENTRIES } from '@/storage/entries';
+
+/** Every read that depends on entries has a key that starts with this one. */
+export const ENTRIES_KEY = ['entries'];
+
+export function useHistory(memberId: string, type?: EntryType): Pages<Entry> {
+  return usePages(ENTRIES_KEY, '/v1/entries', 'entries', { memberId, type });
+}
+
+export function useTodaysEntries(day: string): UseQueryResult<Entry[]> {
+  return useKeptList([...ENTRIES_KEY, 'today', day], TODAYS_ENTRIES, async (http) => {
+    const { data } = await http.get<{ entries: Entry[] }>('/v1/today');
+    return data.entries;
+  });
+}
+
+/** An entry that is unsent or already listed in History opens without the network. */
+export function useEntry(id: string): UseQueryResult<Entry> {
+  const outbox = useShelf(OUTBOX);
+  const queryClient = useQueryClient();
+
+  function findOnPhone(): Entry | undefined {
+    const listed = queryClient
+      .getQueriesData<InfiniteData<{ entries?: Entry[] }>>({
+        queryKey: [...ENTRIES_KEY, 'pages'],
+        type: 'active',
+      })
+      .flatMap(([, list]) => list?.pages ?? [])
+      .flatMap((page) => page.entries ?? []);
+    return outbox.get(id)?.entry ?? listed.find((entry) => entry.id === id);
+  }
+
+  // It is read once, so that a refresh cannot change a form under the member's hands.
+  return useRead<Entry>(['entry'], `/v1/entries/${id}`, {
+    initialData: findOnPhone,
+    staleTime: 'static',
+    gcTime: 0,
+  });
+}
+
+export function useUnsentChanges(): Change[] {
+  return useShelfItems(OUTBOX);
+}
+
+interface EntryWrites {
+  save: (entry: Entry) => Promise<void>;
+  remove: (entry: Entry) => Promise<void>;
+}
+
+/** Each resolves once the change is safe on the phone. Sending follows by itself. */
+export function useEntryWrites(): EntryWrites {
+  const outbox = useShelf(OUTBOX);
+  return {
+    save: (entry) => outbox.put({ id: entry.id, action: 'save', entry }),
+    remove: (entry) => outbox.put({ id: entry.id, action: 'delete', entry }),
+  };
+}
+
+export function useOutboxSender(): void {
+  const { http } = useAccount();
+  const outbox = useShelf(OUTBOX);
+  const queryClient = useQueryClient();
+
+  useEffect(() => {
+    const refresh = (): Promise<void> => queryClient.invalidateQueries({ queryKey: ENTRIES_KEY });
+    return keepSending(outbox, () => sendOutbox(http, outbox, refresh));
+  }, [http, outbox, queryClient]);
+}

@@ -1,0 +1,61 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useAccount } from '@/api/account';
+import { createHttp } from '@/api/http';
+import { useShelf } from '@/api/kept';
+import type { Write } from '@/api/requests';
+import { useServices } from '@/context/services';
+import { useSession } from '@/context/session';
+import type { Provider, Session } from '@/core/accounts/session';
+import { type Profile, type User, userSchema } from '@/core/accounts/user';
+import { PROFILE } from '@/storage/accounts';
+
+export const ME_KEY = ['me'];
+
+export function useSignIn(): Write {
+  const { apiUrl, signInWithProvider } = useServices();
+  const { begin } = useSession();
+  return useMutation({
+    mutationFn: async () => {
+      const http = createHttp(apiUrl);
+      const provider = await http.get<Provider>('/v1/auth/provider');
+      const idToken = await signInWithProvider(provider.data);
+      if (!idToken) return;
+      const session = await http.post<Session>('/v1/auth/session', { idToken });
+      await begin(session.data);
+    },
+  });
+}
+
+/** The signed-in user. Always there: the phone's copy stands in until the server answers. */
+export function useMe(): User {
+  const { http, user } = useAccount();
+  const profile = useShelf(PROFILE);
+  const { data } = useQuery({
+    queryKey: ME_KEY,
+    queryFn: async () => {
+      // Checked, since a Wi-Fi login page in its place would stop the app from opening offline.
+      const me = userSchema.parse((await http.get('/v1/me')).data);
+      await profile.replaceAll([me]).catch(() => {});
+      return me;
+    },
+    initialData: user,
+    initialDataUpdatedAt: 0,
+    refetchOnMount: ({ state }) => state.dataUpdateCount + state.errorUpdateCount === 0,
+  });
+  return data;
+}
+
+export function useUpdateProfile(): Write<Partial<Profile>> {
+  const { http } = useAccount();
+  const profile = useShelf(PROFILE);
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async (changes: Partial<Profile>) => {
+      const { data: me } = await http.patch<User>('/v1/me', changes);
+      await profile.put(me);
+      queryClient.setQueryData(ME_KEY, me);
+      // Unit, zone and conditions shape most other replies.
+      void queryClient.invalidateQueries();
+    },
+  });
+}

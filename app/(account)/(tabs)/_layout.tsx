@@ -1,0 +1,14 @@
+import { Redirect } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { useMe } from '@/api/me';
+import { TabBar } from '@/components/navigation/TabBar';
+
+export default function TabsLayout(): ReactNode {
+  if (!useMe().onboarded) return <Redirect href="/onboarding" />;
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tabs.Screen name="index" />
+    </Tabs>
+  );
+}

@@ -1,0 +1,7 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { type AlertParams, GlucoseAlert } from '@/components/alerts/GlucoseAlert';
+
+export default function AlertRoute(): ReactNode {
+  return <GlucoseAlert {...useLocalSearchParams<AlertParams>()} />;
+}

@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { PROFILE_STEP_COUNT, ProfileSteps } from '@/components/onboarding/ProfileSteps';
+import { StepCount } from '@/components/onboarding/StepScreen';
+import * as devices from '@/wiring/devices/ui';
+import * as logging from '@/wiring/logging/ui';
+
+const PERMISSION_STEPS = [...devices.onboardingSteps, ...logging.onboardingSteps];
+const STEP_COUNT = PROFILE_STEP_COUNT + PERMISSION_STEPS.length;
+
+export default function OnboardingRoute(): ReactNode {
+  const [step, setStep] = useState(0);
+  const Permission = PERMISSION_STEPS[step - PROFILE_STEP_COUNT];
+
+  function advance(): void {
+    if (step + 1 < STEP_COUNT) setStep(step + 1);
+    else router.replace('/');
+  }
+
+  return (
+    <StepCount value={{ step, count: STEP_COUNT }}>
+      {Permission ? (
+        <Permission onDone={advance} />
+      ) : (
+        <ProfileSteps step={step} onBack={() => setStep(step - 1)} onDone={advance} />
+      )}
+    </StepCount>
+  );
+}

@@ -1,0 +1,53 @@
+import { type ReactNode, useRef, useState } from 'react';
+import { type FieldValues, FormProvider, type UseFormReturn, useFormState } from 'react-hook-form';
+import { DiscardGuard } from '@/components/forms/DiscardGuard';
+import { Button } from '@/components/ui/Button';
+import { ErrorNotice } from '@/components/ui/Notice';
+import { Screen, type ScreenProps } from '@/components/ui/Screen';
+
+interface FormScreenProps<Typed extends FieldValues, Valid> extends Pick<
+  ScreenProps,
+  'title' | 'accessory' | 'children'
+> {
+  form: UseFormReturn<Typed, unknown, Valid>;
+  submitLabel?: string;
+  /** Saves, then leaves the screen. If it throws, the form stays, with the reason. */
+  onSubmit: (values: Valid) => Promise<void>;
+}
+
+export function FormScreen<Typed extends FieldValues, Valid>({
+  form,
+  submitLabel = 'Save',
+  onSubmit,
+  children,
+  ...screen
+}: FormScreenProps<Typed, Valid>): ReactNode {
+  const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
+  const [error, setError] = useState<unknown>();
+  // A second tap can land before the button has re-rendered as busy.
+  const isUnderWay = useRef(false);
+
+  async function submit(): Promise<void> {
+    if (isUnderWay.current) return;
+    isUnderWay.current = true;
+    setError(undefined);
+    await form.handleSubmit(onSubmit)().catch(setError);
+    isUnderWay.current = false;
+  }
+
+  const footer = (
+    <>
+      <ErrorNotice error={error} />
+      <Button label={submitLabel} isBusy={isSubmitting} onPress={submit} />
+    </>
+  );
+
+  return (
+    <FormProvider {...form}>
+      <Screen {...screen} leave="close" footer={footer}>
+        {children}
+      </Screen>
+      <DiscardGuard hasChanges={isDirty && !isSubmitting && !isSubmitSuccessful} />
+    </FormProvider>
+  );
+}

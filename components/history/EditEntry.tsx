@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useUnsentChanges } from '@/api/entries';
+import { EntryForm } from '@/components/entries/EntryForm';
+import { useLogEntry } from '@/components/entries/useLogEntry';
+import { DeleteEntryButton } from '@/components/history/DeleteEntryButton';
+import { Notice } from '@/components/ui/Notice';
+import type { Entry } from '@/core/entries/entry';
+
+export function EditEntry({ entry }: { entry: Entry }): ReactNode {
+  const logEntry = useLogEntry();
+  const refusal = useUnsentChanges().find((change) => change.id === entry.id)?.refusal;
+  return (
+    <EntryForm
+      type={entry.type}
+      draft={entry}
+      onSave={(draft) => logEntry({ ...draft, id: entry.id, source: entry.source })}
+      accessory={<DeleteEntryButton entry={entry} />}
+      intro={
+        refusal ? (
+          <Notice
+            tone="danger"
+            icon="alert-circle-outline"
+            title="This entry was not accepted"
+            text={`${refusal} Correct it and save again.`}
+          />
+        ) : null
+      }
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useMe } from '@/api/me';
+import { useHistory, useUnsentChanges } from '@/api/entries';
+import { EntryRow } from '@/components/history/EntryRow';
+import { Chips } from '@/components/ui/Chips';
+import { Column } from '@/components/ui/layout';
+import { OfflineNotice } from '@/components/ui/Notice';
+import { PagedList } from '@/components/ui/PagedList';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/theme';
+import { useLocalDay } from '@/context/clock';
+import type { Person } from '@/core/accounts/user';
+import { TYPE_LABELS } from '@/core/entries/describe';
+import type { EntryType } from '@/core/entries/entry';
+import { type ShownEntry, withUnsentChanges } from '@/core/entries/outbox';
+import { localDay } from '@/core/time';
+import { describeDay } from '@/core/wording';
+
+const FILTERS = { all: 'All', ...TYPE_LABELS };
+
+/** A coach sees the same list, without the outbox and without editing. */
+export function History({ person }: { person: Person }): ReactNode {
+  const isMine = useMe().id === person.id;
+  const today = useLocalDay(person.timezone);
+  const [filter, setFilter] = useState<EntryType | 'all'>('all');
+  const pages = useHistory(person.id, filter === 'all' ? undefined : filter);
+  const unsent = useUnsentChanges().filter(
+    ({ entry }) => isMine && (filter === 'all' || entry.type === filter),
+  );
+  const entries = withUnsentChanges(pages.data ?? [], unsent);
+
+  function renderEntry(entry: ShownEntry, index: number): ReactElement {
+    const day = localDay(entry.takenAt, person.timezone);
+    const newer = entries[index - 1];
+    const startsDay = !newer || localDay(newer.takenAt, person.timezone) !== day;
+    return (
+      <>
+        {startsDay && (
+          <Text role="heading" variant="label" tone="neutral" style={{ paddingVertical: space.sm }}>
+            {describeDay(day, today)}
+          </Text>
+        )}
+        <EntryRow
+          entry={entry}
+          person={person}
+          onPress={isMine ? () => router.push(`/entries/${entry.id}`) : undefined}
+        />
+      </>
+    );
+  }
+
+  return (
+    <PagedList
+      pages={pages}
+      items={entries}
+      keyOf={(entry) => entry.id}
+      renderItem={renderEntry}
+      header={
+        <Column gap="sm">
+          <Chips options={FILTERS} value={filter} onChange={setFilter} scrolls />
+          {entries.length > 0 && (
+            <OfflineNotice text="Some entries may be missing until you reconnect." />
+          )}
+        </Column>
+      }
+      empty={{
+        icon: 'list-outline',
+        title: 'Nothing logged yet',
+        text: 'Entries appear here, newest first.',
+      }}
+    />
+  );
+}

@@ -1,0 +1,18 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { RefreshControl, type RefreshControlProps } from 'react-native';
+import { useTheme } from '@/context/appearance';
+
+export function usePullToRefresh(): ReactElement<RefreshControlProps> {
+  const color = useTheme().tones.accent.strong;
+  const queryClient = useQueryClient();
+  const refresh = useMutation({ mutationFn: () => queryClient.invalidateQueries() });
+  return (
+    <RefreshControl
+      refreshing={refresh.isPending}
+      onRefresh={() => refresh.mutate()}
+      tintColor={color}
+      colors={[color]}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import '@expo/metro-runtime';
+import '@/services/intl';
+import { registerRootComponent } from 'expo';
+import { Root } from '@/components/navigation/Root';
+import { SystemDateTimeInput } from '@/services/DateTimeInput';
+import { secureApiUrl } from '@/services/apiUrl';
+import { secureStore } from '@/services/secrets';
+import type { Services } from '@/services/services';
+import { signInWithBrowser } from '@/services/signIn';
+import { phoneZone } from '@/services/zone';
+import * as devices from '@/wiring/devices/phone';
+import * as logging from '@/wiring/logging/phone';
+
+const services: Services = {
+  apiUrl: secureApiUrl(process.env.EXPO_PUBLIC_API_URL),
+  now: () => new Date(),
+  phoneZone,
+  secrets: secureStore,
+  signInWithProvider: signInWithBrowser,
+  DateTimeInput: SystemDateTimeInput,
+  ...logging.services,
+  ...devices.services,
+};
+
+registerRootComponent(() => <Root services={services} />);

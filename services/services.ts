@@ -1,0 +1,17 @@
+import type { ComponentType } from 'react';
+import type { DateTimeInputProps } from '@/services/DateTimeInput';
+import type { Secrets } from '@/services/secrets';
+import type { ProviderSignIn } from '@/services/signIn';
+import type { Services as Devices } from '@/wiring/devices/services';
+import type { Services as Logging } from '@/wiring/logging/services';
+
+/** What an entry point hands to the app. */
+export interface Services extends Logging, Devices {
+  apiUrl: string;
+  now: () => Date;
+  /** The phone's own time zone, which the member's may differ from. */
+  phoneZone: () => string;
+  secrets: Secrets;
+  signInWithProvider: ProviderSignIn;
+  DateTimeInput: ComponentType<DateTimeInputProps>;
+}

@@ -1,0 +1,11 @@
+import { type Entry, entrySchema } from '@/core/entries/entry';
+import { type Change, changeSchema } from '@/core/entries/outbox';
+import type { ShelfSpec } from '@/storage/accountStorage';
+
+export const OUTBOX: ShelfSpec<Change> = { name: 'entries', holds: 'unsent', schema: changeSchema };
+
+export const TODAYS_ENTRIES: ShelfSpec<Entry> = {
+  name: 'today',
+  holds: 'copies',
+  schema: entrySchema,
+};
