@@ -1,0 +1,31 @@
+import '@expo/metro-runtime';
+import '@/services/intl';
+import { registerRootComponent } from 'expo';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { Root } from '@/components/navigation/Root';
+import { isPreview } from '@/dev/platform';
+import { BrowserDateTimeInput } from '@/dev/standIns/BrowserDateTimeInput';
+import { plainSecrets } from '@/dev/standIns/secrets';
+import { SystemDateTimeInput } from '@/services/DateTimeInput';
+import { secureStore } from '@/services/secrets';
+import type { Services } from '@/services/services';
+import { signInWithBrowser } from '@/services/signIn';
+import { phoneZone } from '@/services/zone';
+import * as devices from '@/wiring/devices/dev';
+import * as logging from '@/wiring/logging/dev';
+
+const services: Services = {
+  apiUrl: process.env.EXPO_PUBLIC_API_URL ?? window.location.origin,
+  now: () => new Date(),
+  phoneZone,
+  secrets: isPreview ? plainSecrets : secureStore,
+  signInWithProvider: signInWithBrowser,
+  DateTimeInput: isPreview ? BrowserDateTimeInput : SystemDateTimeInput,
+  ...logging.services,
+  ...devices.services,
+};
+
+// In the preview the provider answers in a pop-up, which hands the result to its opener.
+maybeCompleteAuthSession();
+
+registerRootComponent(() => <Root services={services} />);

@@ -1,0 +1,31 @@
+import cors from '@fastify/cors';
+import { openDevDatabase } from '@/dev/database';
+import { devIdentity } from '@/dev/identity';
+import { startIdentityProvider } from '@/dev/identityProvider';
+import { seedOnce } from '@/dev/seed';
+import { buildServer } from '@/server/app';
+import { devServerParts } from '@/wiring/logging/server-parts';
+
+export const LOOPBACK = '127.0.0.1';
+
+const port = Number(process.env.PORT ?? 4000);
+
+/** Starts the API with its stand-ins and demo data, and gives its address. */
+export async function startDevServer(host: string): Promise<string> {
+  const db = await openDevDatabase();
+  const now = (): Date => new Date();
+  await seedOnce(db, now());
+
+  const identity = devIdentity(await startIdentityProvider(host, 0));
+  const server = await buildServer(
+    { db, now, identity, ...devServerParts() },
+    {
+      fastify: { logger: { level: 'warn' } },
+      // The browser preview is served by Metro, from another origin.
+      prepare: async (api) => {
+        await api.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
+      },
+    },
+  );
+  return server.listen({ host, port });
+}
