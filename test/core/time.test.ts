@@ -1,0 +1,39 @@
+import fc from 'fast-check';
+import { HOUR_MS, instantSchema, localDay, msBetween, periodOfDays, zoneSchema } from '@/core/time';
+
+test.each([
+  ['Pacific/Auckland', '2027-03-10T23:30:00+13:00'],
+  ['America/Los_Angeles', '2027-03-10T23:30:00-08:00'],
+])('23:30 in %s is on that local day', (zone, instant) => {
+  expect(localDay(instant, zone)).toBe('2027-03-10');
+});
+
+test('the day that clocks go forward lasts 23 hours', () => {
+  const { from, to } = periodOfDays('2027-03-14', '2027-03-14', 'America/New_York');
+
+  expect(msBetween(from, to)).toBe(23 * HOUR_MS);
+});
+
+test('every instant lies within the period of its local day', () => {
+  const moments = fc.date({
+    min: new Date('2020-01-01'),
+    max: new Date('2030-01-01'),
+    noInvalidDate: true,
+  });
+  const zones = fc.constantFrom('UTC', 'Pacific/Auckland', 'America/Santiago', 'Asia/Kathmandu');
+  fc.assert(
+    fc.property(moments, zones, (moment, zone) => {
+      const day = localDay(moment, zone);
+      const { from, to } = periodOfDays(day, day, zone);
+      expect(from <= moment.toISOString() && moment.toISOString() < to).toBe(true);
+    }),
+  );
+});
+
+test('an instant with an offset is rewritten in UTC', () => {
+  expect(instantSchema.parse('2027-03-10T09:00:00+02:00')).toBe('2027-03-10T07:00:00.000Z');
+});
+
+test.each(['Mars/Olympus', '+02:00', ''])('%j is not a time zone', (name) => {
+  expect(zoneSchema.safeParse(name).success).toBe(false);
+});

@@ -1,0 +1,87 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager } from '@tanstack/react-query';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { renderRouter } from 'expo-router/testing-library';
+import { TextInput } from 'react-native';
+import { ServicesContext } from '@/context/services';
+import { plainSecrets } from '@/dev/standIns/secrets';
+import { clock } from '@/test/support/clock';
+import { tap, waitUntilGone } from '@/test/support/gestures';
+import { startLink } from '@/test/support/link';
+import { setRadio } from '@/test/support/radio';
+import * as devices from '@/wiring/devices/test';
+import * as logging from '@/wiring/logging/test';
+
+function TypedDateTimeInput({ label, value, onChange }) {
+  return <TextInput aria-label={label} value={value} onChangeText={onChange} />;
+}
+
+/** Call at the top of a test file. Each test gets a wiped phone that talks to `server`. */
+export function setUpPhone(server) {
+  const phone = {
+    /** Starts the app, as after a kill if it was running. Change `phone.services` first. */
+    async open() {
+      phone.app?.unmount();
+      const wrapper = ({ children }) => (
+        <ServicesContext value={phone.services}>{children}</ServicesContext>
+      );
+      phone.app = renderRouter('./app', { wrapper });
+      // renderRouter turns fake timers on, and real sockets need real ones.
+      jest.useRealTimers();
+      await screen.findAllByRole('button');
+    },
+
+    /** Signs in from Welcome, which must be showing. */
+    async signIn({ login }) {
+      phone.login = login;
+      await tap('Sign in');
+      await waitUntilGone('Evenkeel');
+      await screen.findAllByRole('button');
+    },
+
+    async openAs(person, path) {
+      await phone.open();
+      await phone.signIn(person);
+      if (path) await phone.visit(path);
+    },
+
+    visit: (path) => act(async () => router.push(path)),
+
+    async goOffline() {
+      phone.link.cut();
+      await act(async () => setRadio(false));
+    },
+
+    async goOnline() {
+      phone.link.restore();
+      await act(async () => setRadio(true));
+    },
+
+    async returnFromBackground() {
+      await act(async () => focusManager.setFocused(false));
+      await act(async () => focusManager.setFocused(true));
+    },
+  };
+
+  beforeEach(async () => {
+    await AsyncStorage.clear();
+    setRadio(true);
+    phone.app = undefined;
+    phone.link = await startLink(server.url);
+    phone.services = {
+      apiUrl: phone.link.url,
+      now: clock.now,
+      phoneZone: () => 'UTC',
+      secrets: plainSecrets,
+      signInWithProvider: async () => phone.login,
+      DateTimeInput: TypedDateTimeInput,
+      ...logging.testServices(),
+      ...devices.testServices(),
+    };
+  });
+
+  afterEach(() => phone.link.close());
+
+  return phone;
+}
