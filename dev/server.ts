@@ -18,7 +18,7 @@ export async function startDevServer(host: string): Promise<string> {
 
   const identity = devIdentity(await startIdentityProvider(host, 0));
   const server = await buildServer(
-    { db, now, identity, ...devServerParts() },
+    { db, now, identity, contactEmail: 'help@evenkeel.example', ...devServerParts() },
     {
       fastify: { logger: { level: 'warn' } },
       // The browser preview is served by Metro, from another origin.

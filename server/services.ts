@@ -7,4 +7,6 @@ export interface ServerServices extends ServerParts {
   db: Db;
   now: () => Date;
   identity: IdentityProvider;
+  /** Where members can write to whoever runs this server. */
+  contactEmail: string;
 }

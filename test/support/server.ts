@@ -18,6 +18,7 @@ export function testServices(database, overrides = {}) {
     db: database.db,
     now: clock.now,
     identity: trustingIdentity,
+    contactEmail: 'help@evenkeel.example',
     ...testServerParts(),
     ...overrides,
   };
