@@ -16,6 +16,7 @@ const services: Services = {
   now: () => new Date(),
   phoneZone,
   secrets: secureStore,
+  billing: null,
   signInWithProvider: signInWithBrowser,
   DateTimeInput: SystemDateTimeInput,
   ...logging.services,

@@ -9,6 +9,7 @@ import type { Provider, Session } from '@/core/accounts/session';
 import { type Profile, type User, userSchema } from '@/core/accounts/user';
 import { PROFILE } from '@/storage/accounts';
 
+/** Every read that depends on the member's plan has a key that starts with this one. */
 export const ME_KEY = ['me'];
 
 export function useSignIn(): Write {

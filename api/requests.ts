@@ -38,6 +38,7 @@ export function usePages<Item, Field extends string = string>(
   path: string,
   field: Field,
   params?: object,
+  options: { refetchInterval?: number | false } = {},
 ): Pages<Item> {
   const { http } = useAccount();
   type Page = Record<Field, Item[]> & { next: string | null };
@@ -48,6 +49,7 @@ export function usePages<Item, Field extends string = string>(
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.next,
     select: ({ pages }) => pages.flatMap((page): Item[] => page[field]),
+    ...options,
   });
 }
 

@@ -23,9 +23,15 @@ interface SessionValue {
 
 const SessionContext = createContext<SessionValue | null>(null);
 
+export async function readKeptSession(
+  secrets: Secrets,
+): Promise<z.infer<typeof keptSessionSchema> | undefined> {
+  return parseStored(await secrets.read(SESSION_KEY), keptSessionSchema);
+}
+
 /** Needs no network, so the app opens offline. */
 async function restoreSession(secrets: Secrets): Promise<OpenSession | null> {
-  const kept = parseStored(await secrets.read(SESSION_KEY), keptSessionSchema);
+  const kept = await readKeptSession(secrets);
   if (!kept) return null;
   const storage = await openAccountStorage(kept.userId);
   const user = storage.shelf(PROFILE).get(kept.userId);

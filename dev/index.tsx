@@ -13,12 +13,21 @@ import { signInWithBrowser } from '@/services/signIn';
 import { phoneZone } from '@/services/zone';
 import * as devices from '@/wiring/devices/dev';
 import * as logging from '@/wiring/logging/dev';
+import { randomUUID } from 'expo-crypto';
+import { createFakeStore } from '@/dev/store/fakeStore';
+import { ledgerOfSignedInLogin } from '@/dev/store/ledger';
+import { StoreControl } from '@/dev/store/StoreControl';
+
+const now = (): Date => new Date();
+const secrets = isPreview ? plainSecrets : secureStore;
+const store = createFakeStore(ledgerOfSignedInLogin(secrets), now, randomUUID);
 
 const services: Services = {
   apiUrl: process.env.EXPO_PUBLIC_API_URL ?? window.location.origin,
-  now: () => new Date(),
+  now,
   phoneZone,
-  secrets: isPreview ? plainSecrets : secureStore,
+  secrets,
+  billing: store,
   signInWithProvider: signInWithBrowser,
   DateTimeInput: isPreview ? BrowserDateTimeInput : SystemDateTimeInput,
   ...logging.services,
@@ -28,4 +37,9 @@ const services: Services = {
 // In the preview the provider answers in a pop-up, which hands the result to its opener.
 maybeCompleteAuthSession();
 
-registerRootComponent(() => <Root services={services} />);
+registerRootComponent(() => (
+  <>
+    <Root services={services} />
+    <StoreControl store={store} />
+  </>
+));

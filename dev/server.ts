@@ -5,6 +5,7 @@ import { startIdentityProvider } from '@/dev/identityProvider';
 import { seedOnce } from '@/dev/seed';
 import { buildServer } from '@/server/app';
 import { devServerParts } from '@/wiring/logging/server-parts';
+import { fakeVerifier } from '@/dev/store/proofs';
 
 export const LOOPBACK = '127.0.0.1';
 
@@ -18,7 +19,14 @@ export async function startDevServer(host: string): Promise<string> {
 
   const identity = devIdentity(await startIdentityProvider(host, 0));
   const server = await buildServer(
-    { db, now, identity, contactEmail: 'help@evenkeel.example', ...devServerParts() },
+    {
+      db,
+      now,
+      identity,
+      contactEmail: 'help@evenkeel.example',
+      purchaseVerifier: fakeVerifier,
+      ...devServerParts(),
+    },
     {
       fastify: { logger: { level: 'warn' } },
       // The browser preview is served by Metro, from another origin.

@@ -9,6 +9,9 @@ import { trendRoutes } from '@/server/trends/routes';
 import * as community from '@/wiring/community/server';
 import * as devices from '@/wiring/devices/server';
 import * as logging from '@/wiring/logging/server';
+import { billingRoutes } from '@/server/billing/routes';
+import { programRoutes } from '@/server/programs/routes';
+import { enrollmentRoutes } from '@/server/programs/enrollmentRoutes';
 
 export const ROUTES: ((api: Api, services: ServerServices) => void)[] = [
   statusRoutes,
@@ -17,6 +20,9 @@ export const ROUTES: ((api: Api, services: ServerServices) => void)[] = [
   todayRoutes,
   trendRoutes,
   coachRoutes,
+  billingRoutes,
+  programRoutes,
+  enrollmentRoutes,
   ...logging.routes,
   ...devices.routes,
   ...community.routes,

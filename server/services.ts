@@ -1,6 +1,7 @@
 import type { IdentityProvider } from '@/server/accounts/identity';
 import type { Db } from '@/server/database/connect';
 import type { ServerParts } from '@/wiring/logging/server-types';
+import type { PurchaseVerifier } from '@/server/billing/verifier';
 
 /** What an entry point hands to the server. */
 export interface ServerServices extends ServerParts {
@@ -9,4 +10,6 @@ export interface ServerServices extends ServerParts {
   identity: IdentityProvider;
   /** Where members can write to whoever runs this server. */
   contactEmail: string;
+  /** Null where there is no store adapter. No proof is accepted then. */
+  purchaseVerifier: PurchaseVerifier | null;
 }

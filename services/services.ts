@@ -4,6 +4,7 @@ import type { Secrets } from '@/services/secrets';
 import type { ProviderSignIn } from '@/services/signIn';
 import type { Services as Devices } from '@/wiring/devices/services';
 import type { Services as Logging } from '@/wiring/logging/services';
+import type { Billing } from '@/services/billing';
 
 /** What an entry point hands to the app. */
 export interface Services extends Logging, Devices {
@@ -12,6 +13,8 @@ export interface Services extends Logging, Devices {
   /** The phone's own time zone, which the member's may differ from. */
   phoneZone: () => string;
   secrets: Secrets;
+  /** Null where there is no store adapter. */
+  billing: Billing | null;
   signInWithProvider: ProviderSignIn;
   DateTimeInput: ComponentType<DateTimeInputProps>;
 }

@@ -14,7 +14,7 @@ export default function OnboardingRoute(): ReactNode {
 
   function advance(): void {
     if (step + 1 < STEP_COUNT) setStep(step + 1);
-    else router.replace('/');
+    else router.replace('/programs?from=onboarding');
   }
 
   return (

@@ -12,6 +12,7 @@ export function Avatar({ name, size = sizes.badge }: { name: string; size?: numb
   const tone = TONES[sum([...name].map((letter) => letter.charCodeAt(0))) % TONES.length] ?? 'blue';
   const initials = name
     .split(/\s+/)
+    .filter((word) => !/^\d+$/.test(word))
     .slice(-2)
     .map((word) => [...word][0])
     .join('');

@@ -18,7 +18,7 @@ export function Spinner(): ReactNode {
   );
 }
 
-interface LoadedProps<Data> {
+export interface LoadedProps<Data> {
   query: { data: Data | undefined; error: unknown; refetch: () => unknown };
   children: (data: Data) => ReactNode;
 }

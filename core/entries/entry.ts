@@ -75,7 +75,10 @@ export function entriesOfType<Type extends EntryType>(
 }
 
 /** The order of History, on the phone and in the API. */
-export function newestFirst(a: Entry, b: Entry): number {
+export function newestFirst(
+  a: Pick<Entry, 'id' | 'takenAt'>,
+  b: Pick<Entry, 'id' | 'takenAt'>,
+): number {
   return a.takenAt + a.id < b.takenAt + b.id ? 1 : -1;
 }
 

@@ -5,9 +5,11 @@ import { startSession } from '@/server/accounts/sessions';
 import type { Db } from '@/server/database/connect';
 import * as community from '@/wiring/community/seed';
 import * as logging from '@/wiring/logging/seed';
+import { grantAYear } from '@/dev/seed/programs';
 
 async function createMember(db: Db, login: string, now: Date): Promise<void> {
   const member = await onboardLogin(db, login, { aiConsent: true }, now);
+  if (login.startsWith('premium-')) await grantAYear(db, member, now);
   await community.prepareLogin(db, member, login, now);
   await logging.prepareLogin(db, member, login, now);
 }

@@ -4,6 +4,7 @@ import type { Db } from '@/server/database/connect';
 import * as community from '@/wiring/community/seed';
 import * as devices from '@/wiring/devices/seed';
 import * as logging from '@/wiring/logging/seed';
+import { seedPrograms } from '@/dev/seed/programs';
 
 /** Fills an empty database with demo data, and leaves any other alone. */
 export async function seedOnce(db: Db, now: Date): Promise<void> {
@@ -12,6 +13,7 @@ export async function seedOnce(db: Db, now: Date): Promise<void> {
 
   const cast = await createCast(db, now);
   await seedLogs(db, cast, now);
+  await seedPrograms(db, cast, now);
   await logging.seed(db, cast, now);
   await devices.seed(db, cast, now);
   await community.seed(db, cast, now);

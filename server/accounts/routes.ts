@@ -7,6 +7,9 @@ import { findOrCreateUser } from '@/server/accounts/users';
 import { type Api, doneSchema } from '@/server/http/api';
 import { bearerToken } from '@/server/http/guard';
 import type { ServerServices } from '@/server/services';
+import { listedPersonSchema } from '@/core/accounts/directory';
+import { freeText } from '@/core/text';
+import { searchPeople } from '@/server/accounts/directory';
 
 export function accountRoutes(api: Api, { db, now, identity }: ServerServices): void {
   api.get('/v1/auth/provider', {
@@ -40,6 +43,16 @@ export function accountRoutes(api: Api, { db, now, identity }: ServerServices): 
       await endSession(db, bearerToken(request));
       return {};
     },
+  });
+
+  api.get('/v1/people', {
+    config: { roles: ['admin'] },
+    schema: {
+      summary: 'Find people by name or account code',
+      querystring: z.object({ search: freeText(80).default('') }),
+      response: { 200: z.object({ people: z.array(listedPersonSchema) }) },
+    },
+    handler: async ({ query }) => ({ people: await searchPeople(db, query.search, now()) }),
   });
 
   api.get('/v1/me', {

@@ -5,6 +5,17 @@ import type { FlagTables } from '@/server/flags/tables';
 import type { Tables as Community } from '@/wiring/community/server-types';
 import type { Tables as Devices } from '@/wiring/devices/server-types';
 import type { Tables as Logging } from '@/wiring/logging/server-types';
+import type { BillingTables } from '@/server/billing/tables';
+import type { ProgramTables } from '@/server/programs/tables';
 
 export interface Tables
-  extends AccountTables, EntryTables, FlagTables, CoachTables, Logging, Devices, Community {}
+  extends
+    AccountTables,
+    EntryTables,
+    FlagTables,
+    CoachTables,
+    BillingTables,
+    ProgramTables,
+    Logging,
+    Devices,
+    Community {}

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Api } from '@/server/http/api';
 import type { ServerServices } from '@/server/services';
 
-export function statusRoutes(api: Api, { db }: ServerServices): void {
+export function statusRoutes(api: Api, { db, contactEmail }: ServerServices): void {
   api.get('/health', {
     config: { isPublic: true },
     schema: {
@@ -14,6 +14,14 @@ export function statusRoutes(api: Api, { db }: ServerServices): void {
       await sql`select 1`.execute(db);
       return { ready: true };
     },
+  });
+
+  api.get('/v1/operator', {
+    schema: {
+      summary: 'How to reach whoever runs this server',
+      response: { 200: z.object({ contactEmail: z.string() }) },
+    },
+    handler: async () => ({ contactEmail }),
   });
 
   api.get('/openapi.json', {

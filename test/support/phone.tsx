@@ -12,6 +12,7 @@ import { startLink } from '@/test/support/link';
 import { setRadio } from '@/test/support/radio';
 import * as devices from '@/wiring/devices/test';
 import * as logging from '@/wiring/logging/test';
+import { createTestStore } from '@/test/support/billing';
 
 function TypedDateTimeInput({ label, value, onChange }) {
   return <TextInput aria-label={label} value={value} onChangeText={onChange} />;
@@ -74,6 +75,7 @@ export function setUpPhone(server) {
       now: clock.now,
       phoneZone: () => 'UTC',
       secrets: plainSecrets,
+      billing: createTestStore(),
       signInWithProvider: async () => phone.login,
       DateTimeInput: TypedDateTimeInput,
       ...logging.testServices(),

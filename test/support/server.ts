@@ -5,6 +5,7 @@ import { clock, NOW } from '@/test/support/clock';
 import { createTestDatabase } from '@/test/support/database';
 import { peopleOf } from '@/test/support/people';
 import { testServerParts } from '@/wiring/logging/server-parts';
+import { fakeVerifier } from '@/dev/store/proofs';
 
 /** Takes a login's name as its ID token. The real checks have tests of their own. */
 const trustingIdentity = {
@@ -19,6 +20,7 @@ export function testServices(database, overrides = {}) {
     now: clock.now,
     identity: trustingIdentity,
     contactEmail: 'help@evenkeel.example',
+    purchaseVerifier: fakeVerifier,
     ...testServerParts(),
     ...overrides,
   };
@@ -43,10 +45,16 @@ async function rememberTables(db) {
     statements.length > 0
       ? `with ${statements.map((statement, index) => `s${index} as (${statement})`).join(', ')} select;`
       : '';
+  const emptying = together(rows.map(({ name }) => `delete from ${name}`));
+  // The moderation log's trigger refuses deletes.
+  const guarded =
+    await sql`select distinct tgrelid::regclass::text as name from pg_trigger where not tgisinternal`.execute(
+      db,
+    );
+  const triggers = (action) =>
+    guarded.rows.map(({ name }) => `alter table ${name} ${action} trigger user;`).join('');
   return () =>
-    sql
-      .raw(together(rows.map(({ name }) => `delete from ${name}`)) + together(refills))
-      .execute(db);
+    sql.raw(triggers('disable') + emptying + together(refills) + triggers('enable')).execute(db);
 }
 
 /**

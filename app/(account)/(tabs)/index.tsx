@@ -11,6 +11,7 @@ import { formatDay } from '@/core/wording';
 import * as community from '@/wiring/community/ui';
 import * as devices from '@/wiring/devices/ui';
 import * as logging from '@/wiring/logging/ui';
+import { TodaysTasks } from '@/components/programs/TodaysTasks';
 
 export default function TodayRoute(): ReactNode {
   const today = useLocalDay(useMe().timezone);
@@ -32,6 +33,7 @@ export default function TodayRoute(): ReactNode {
       <community.TodayTop />
       <Figures today={today} />
       <logging.TodayCards />
+      <TodaysTasks />
       <devices.TodayCards />
       <community.TodayCards />
     </TabScreen>

@@ -9,6 +9,7 @@ import { useSession } from '@/context/session';
 import * as community from '@/wiring/community/ui';
 import * as devices from '@/wiring/devices/ui';
 import * as logging from '@/wiring/logging/ui';
+import { PlanCard } from '@/components/billing/PlanCard';
 
 export default function ProfileRoute(): ReactNode {
   const me = useMe();
@@ -18,6 +19,7 @@ export default function ProfileRoute(): ReactNode {
       <Card isList>
         <ListRow title={me.name} leading={<Avatar name={me.name} />} />
       </Card>
+      <PlanCard onPress={() => router.push('/subscription')} />
       <logging.ReminderBanner />
       <logging.ProfileCards />
       <devices.ProfileCards />

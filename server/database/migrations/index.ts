@@ -4,6 +4,8 @@ import { coaches } from '@/server/database/migrations/03-coaches';
 import * as community from '@/wiring/community/server';
 import * as devices from '@/wiring/devices/server';
 import * as logging from '@/wiring/logging/server';
+import { billing } from '@/server/database/migrations/11-billing';
+import { programs } from '@/server/database/migrations/12-programs';
 
 /** Run in the order of their names. Once released, a migration is never edited: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -13,4 +15,6 @@ export const MIGRATIONS: Record<string, string> = {
   ...logging.migrations,
   ...devices.migrations,
   ...community.migrations,
+  '11-billing': billing,
+  '12-programs': programs,
 };

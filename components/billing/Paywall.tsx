@@ -1,0 +1,126 @@
+import { router } from 'expo-router';
+import { type ReactNode, useRef, useState } from 'react';
+import {
+  type CheckoutRequest,
+  type CheckoutResult,
+  useCheckout,
+  useStorePlans,
+} from '@/api/billing';
+import { useMe } from '@/api/me';
+import { Benefits } from '@/components/billing/Benefits';
+import { PlanChoice } from '@/components/billing/PlanChoice';
+import { goBack } from '@/components/navigation/goBack';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/layout';
+import { Spinner } from '@/components/ui/Loaded';
+import { ErrorNotice, Notice, OfflineNotice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import type { ToneName } from '@/constants/theme';
+import { useIsOnline } from '@/context/connection';
+import { useShowToast } from '@/context/toasts';
+import type { Billing, StorePlan } from '@/services/billing';
+
+const STORE_UNREACHABLE = 'The store cannot be reached. Please try again in a moment.';
+
+const RESULT_NOTICES: Partial<Record<CheckoutResult, { tone: ToneName; text: string }>> = {
+  pending: {
+    tone: 'info',
+    text: 'Your purchase is waiting for approval. It starts as soon as the store confirms it.',
+  },
+  failed: { tone: 'danger', text: 'The purchase did not go through, and you were not charged.' },
+  paidButUnreported: {
+    tone: 'info',
+    text: 'Your payment went through. Premium starts as soon as Evenkeel can be reached, with no second charge.',
+  },
+  nothingToRestore: { tone: 'neutral', text: 'This store account has no subscription to restore.' },
+  storeUnreachable: { tone: 'danger', text: STORE_UNREACHABLE },
+};
+
+export function Paywall({ billing }: { billing: Billing }): ReactNode {
+  const isPremium = useMe().plan === 'premium';
+  const isOnline = useIsOnline();
+  const showToast = useShowToast();
+  const plans = useStorePlans(billing);
+  const checkout = useCheckout(billing);
+  const [picked, setPicked] = useState<StorePlan>();
+  const plan = picked ?? plans.data?.[0];
+  const notice = checkout.data && RESULT_NOTICES[checkout.data];
+  // A second tap can land before the button has re-rendered as busy.
+  const isUnderWay = useRef(false);
+
+  function start(request: CheckoutRequest): void {
+    if (isUnderWay.current) return;
+    isUnderWay.current = true;
+    checkout.mutate(request, {
+      onSettled: (result) => {
+        isUnderWay.current = false;
+        if (result !== 'premium') return;
+        goBack();
+        showToast({ text: request.action === 'changePlan' ? 'Plan changed' : 'Premium is on' });
+      },
+    });
+  }
+
+  const footer = (
+    <>
+      {notice && <Notice {...notice} />}
+      <ErrorNotice error={checkout.error} />
+      {plan && (
+        <Button
+          label={`${isPremium ? 'Switch to' : 'Buy for'} ${plan.price} a ${plan.period}`}
+          isBusy={checkout.isPending}
+          isDisabled={!isOnline}
+          onPress={() => start({ action: isPremium ? 'changePlan' : 'buy', planId: plan.id })}
+        />
+      )}
+      <Row gap="xxs">
+        <Button
+          label="Restore"
+          variant="plain"
+          isSmall
+          fills
+          isDisabled={!isOnline || checkout.isPending}
+          onPress={() => start({ action: 'restore' })}
+        />
+        <Button
+          label="Terms"
+          variant="plain"
+          isSmall
+          fills
+          onPress={() => router.push('/legal/terms')}
+        />
+        <Button
+          label="Privacy"
+          variant="plain"
+          isSmall
+          fills
+          onPress={() => router.push('/legal/privacy')}
+        />
+      </Row>
+    </>
+  );
+
+  return (
+    <Screen title="Get Premium" leave="close" footer={footer}>
+      <OfflineNotice text="Reconnect to buy or restore." />
+      <Benefits />
+      {isOnline && plans.isPending && <Spinner />}
+      {isOnline && !plans.isPending && !plan && (
+        <Notice
+          tone="danger"
+          text={STORE_UNREACHABLE}
+          action={{ label: 'Try again', onPress: plans.refetch }}
+        />
+      )}
+      <PlanChoice plans={plans.data ?? []} chosen={plan} onChoose={setPicked} />
+      {plan && (
+        <Text variant="small" tone="neutral">
+          Your store account is charged {plan.price} now and each {plan.period} until you cancel.
+          Cancel in your store’s settings at least a day before it renews, and keep Premium to the
+          end of what you paid for.
+        </Text>
+      )}
+    </Screen>
+  );
+}
