@@ -3,6 +3,12 @@ import { type Entry, entrySchema, FUTURE_TIME_MESSAGE, isInFuture } from '@/core
 
 export const MAX_BATCH_SIZE = 1000;
 
+export function inBatches<Item>(items: Item[]): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / MAX_BATCH_SIZE) }, (_, index) =>
+    items.slice(index * MAX_BATCH_SIZE, (index + 1) * MAX_BATCH_SIZE),
+  );
+}
+
 const rejectionSchema = z.object({ id: z.string(), reason: z.string() });
 export type Rejection = z.infer<typeof rejectionSchema>;
 

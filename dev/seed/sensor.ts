@@ -2,7 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { carbsOf } from '@/core/entries/describe';
 import type { DraftOf, Entry } from '@/core/entries/entry';
 import { sum } from '@/core/numbers';
-import { HOUR_MS, MINUTE_MS, msBetween, type Period, toInstant } from '@/core/time';
+import {
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  msBetween,
+  type Period,
+  shiftInstant,
+  toInstant,
+} from '@/core/time';
 import { vary } from '@/dev/seed/variety';
 
 const READING_EVERY_MS = 5 * MINUTE_MS;
@@ -43,4 +51,8 @@ export function sensorReadings({ from, to }: Period, meals: DraftOf<'meal'>[] = 
     });
   }
   return readings;
+}
+
+export function lastDaysOfReadings(days: number, now: Date): Entry[] {
+  return sensorReadings({ from: shiftInstant(now, -days * DAY_MS), to: toInstant(now) });
 }

@@ -1,5 +1,10 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
-import { type Entry, type EntryType, entryTypeSchema } from '@/core/entries/entry';
+import {
+  type Entry,
+  type EntrySource,
+  type EntryType,
+  entryTypeSchema,
+} from '@/core/entries/entry';
 import type { Period } from '@/core/time';
 import type { Db } from '@/server/database/connect';
 import type { Tables } from '@/server/database/tables';
@@ -50,17 +55,19 @@ export function entriesInPeriod(
 
 export interface HistoryFilter extends PageQuery, Partial<Period> {
   type?: EntryType;
+  source?: EntrySource;
 }
 
-export async function listEntries(
+export async function newestEntries(
   db: Db,
-  userId: string,
+  entries: EntryQuery,
   filter: HistoryFilter,
-): Promise<Page<Entry>> {
-  const { type, from, to, cursor, limit } = filter;
+): Promise<Entry[]> {
+  const { type, source, from, to, cursor, limit } = filter;
 
   // The index is ordered by time within a type, so a page is merged from the newest of each type.
-  let newestOfType = entriesOf(db, userId).where('type', '=', sql<EntryType>`wanted.name`);
+  let newestOfType = entries.where('type', '=', sql<EntryType>`wanted.name`);
+  if (source) newestOfType = newestOfType.where('source', '=', source);
   if (from) newestOfType = newestOfType.where('takenAt', '>=', from);
   if (to) newestOfType = newestOfType.where('takenAt', '<', to);
   if (cursor) {
@@ -75,9 +82,19 @@ export async function listEntries(
     cross join lateral ${newestOfType
       .orderBy('takenAt', 'desc')
       .orderBy('id', 'desc')
-      .limit(limit + 1)} as newest
+      .limit(limit)} as newest
     order by taken_at desc, id desc
-    limit ${limit + 1}
+    limit ${limit}
   `.execute(db);
+  return rows;
+}
+
+export async function listEntries(
+  db: Db,
+  userId: string,
+  filter: HistoryFilter,
+): Promise<Page<Entry>> {
+  const { limit } = filter;
+  const rows = await newestEntries(db, entriesOf(db, userId), { ...filter, limit: limit + 1 });
   return toPage(rows, limit, (entry) => ({ at: entry.takenAt, id: entry.id }));
 }

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { batchResultSchema, MAX_BATCH_SIZE } from '@/core/entries/batch';
 import { entrySchema, entryTypeSchema } from '@/core/entries/entry';
+import { historyItemSchema } from '@/core/entries/history';
 import { instantSchema } from '@/core/time';
 import { memberQuerySchema, readableMember } from '@/server/coaches/access';
+import { listHistory } from '@/server/entries/history';
 import { findEntry, listEntries } from '@/server/entries/read';
 import { deleteEntry } from '@/server/entries/remove';
 import { saveEntries } from '@/server/entries/save';
@@ -21,6 +23,10 @@ const batchSchema = z.object({
 const historyQuerySchema = pageQuerySchema.extend({
   ...memberQuerySchema.shape,
   type: entryTypeSchema.optional(),
+});
+
+const entriesQuerySchema = historyQuerySchema.extend({
+  source: z.literal('device').optional(),
   from: instantSchema.optional(),
   to: instantSchema.optional(),
 });
@@ -39,12 +45,27 @@ export function entryRoutes(api: Api, { db, now }: ServerServices): void {
   api.get('/v1/entries', {
     schema: {
       summary: 'Entries, newest first',
-      querystring: historyQuerySchema,
+      querystring: entriesQuerySchema,
       response: { 200: z.object({ entries: z.array(entrySchema), next: z.string().nullable() }) },
     },
     handler: async ({ user, query }) => {
       const member = await readableMember(db, user, query.memberId);
       const { rows, next } = await listEntries(db, member.id, query);
+      return { entries: rows, next };
+    },
+  });
+
+  api.get('/v1/history', {
+    schema: {
+      summary: "Entries, newest first, with each day's sensor readings folded into one item",
+      querystring: historyQuerySchema,
+      response: {
+        200: z.object({ entries: z.array(historyItemSchema), next: z.string().nullable() }),
+      },
+    },
+    handler: async ({ user, query }) => {
+      const member = await readableMember(db, user, query.memberId);
+      const { rows, next } = await listHistory(db, member, query);
       return { entries: rows, next };
     },
   });

@@ -1,36 +1,66 @@
 import { isDeepStrictEqual } from 'node:util';
-import { sql } from 'kysely';
-import { type BatchResult, checkBatch } from '@/core/entries/batch';
+import { type BatchResult, checkBatch, type Rejection } from '@/core/entries/batch';
 import type { Entry } from '@/core/entries/entry';
 import { lockUser } from '@/server/accounts/users';
 import type { Db } from '@/server/database/connect';
 import { followEntryChanges } from '@/server/entries/effects';
-import { entriesOf } from '@/server/entries/read';
+import { findKnown, type KnownEntry } from '@/server/entries/known';
+import { placeEntries, takeOutEntries } from '@/server/entries/write';
 
-function isUnchanged(stored: Entry | undefined, sent: Entry): boolean {
+const READ_ONLY_MESSAGE = 'An entry from a device cannot be edited, only deleted.';
+
+function isUnchanged(stored: Entry, sent: Entry): boolean {
   return (
-    stored?.takenAt === sent.takenAt &&
+    stored.takenAt === sent.takenAt &&
     isDeepStrictEqual(stored.value, sent.value) &&
     (stored.note ?? '') === (sent.note ?? '') &&
     (stored.photoUrl ?? '') === (sent.photoUrl ?? '')
   );
 }
 
-async function writeEntries(trx: Db, userId: string, entries: Entry[]): Promise<void> {
-  await sql`
-    insert into entries (user_id, id, type, taken_at, source, value, note, photo_url, device_record_id, origin)
-    select ${userId}, sent.*
-    from jsonb_to_recordset(${JSON.stringify(entries)}) as sent (
-      id uuid, type text, "takenAt" timestamptz, source text, value jsonb,
-      note text, "photoUrl" text, "deviceRecordId" text, origin text
-    )
-    on conflict (user_id, id) do update
-    set type = excluded.type, taken_at = excluded.taken_at, value = excluded.value,
-        note = excluded.note, photo_url = excluded.photo_url
-  `.execute(trx);
+function mayReplace(stored: Entry, sent: Entry): boolean {
+  if (stored.source !== 'device') return true;
+  const isSameRecord =
+    Boolean(sent.deviceRecordId) && sent.deviceRecordId === stored.deviceRecordId;
+  return sent.source === 'device' && isSameRecord;
 }
 
-/** The one way in for entries. A known id is an edit, or a duplicate when nothing differs. */
+/** When a batch tells of one entry twice, its last word stands. */
+function lastVersions(entries: Entry[]): Entry[] {
+  const byRecord = new Map(entries.map((entry, place) => [entry.deviceRecordId ?? place, entry]));
+  const byId = new Map([...byRecord.values()].map((entry) => [entry.id, entry]));
+  return [...byId.values()];
+}
+
+interface Plan {
+  writes: Entry[];
+  replacedIds: string[];
+  refused: Rejection[];
+}
+
+function planWrites(sent: Entry[], known: Map<number, KnownEntry>): Plan {
+  const plan: Plan = { writes: [], replacedIds: [], refused: [] };
+  for (const [place, entry] of sent.entries()) {
+    const stored = known.get(place);
+    if (!stored) {
+      plan.writes.push(entry);
+    } else if (stored.state === 'deleted' || isUnchanged(stored, entry)) {
+      continue;
+    } else if (mayReplace(stored, entry)) {
+      const { id, source, deviceRecordId } = stored;
+      plan.writes.push({ ...entry, id, source, deviceRecordId });
+      plan.replacedIds.push(id);
+    } else {
+      plan.refused.push({ id: entry.id, reason: READ_ONLY_MESSAGE });
+    }
+  }
+  return plan;
+}
+
+/**
+ * The one way in for entries. A known device record id or id replaces what is stored. It is a
+ * duplicate when nothing differs, when the member has deleted it, or when it echoes another origin.
+ */
 export async function saveEntries(
   db: Db,
   userId: string,
@@ -38,22 +68,23 @@ export async function saveEntries(
   now: Date,
 ): Promise<BatchResult> {
   const { valid, rejected } = checkBatch(candidates, now);
-  const sent = new Map(valid.map((entry) => [entry.id, entry]));
+  const sent = lastVersions(valid);
 
-  const saved = await db.transaction().execute(async (trx) => {
+  return db.transaction().execute(async (trx) => {
     await lockUser(trx, userId);
-    const known = await entriesOf(trx, userId)
-      .where(sql<boolean>`id = any(${[...sent.keys()]})`)
-      .execute();
-    const stored = new Map(known.map((entry) => [entry.id, entry]));
-    const added = [...sent.values()].filter((entry) => !isUnchanged(stored.get(entry.id), entry));
-    if (added.length === 0) return 0;
+    const { writes, replacedIds, refused } = planWrites(sent, await findKnown(trx, userId, sent));
 
-    await writeEntries(trx, userId, added);
-    const removed = added.flatMap((entry) => stored.get(entry.id) ?? []);
-    await followEntryChanges(trx, userId, { added, removed }, now);
-    return added.length;
+    const { removed, orphans } = await takeOutEntries(trx, userId, replacedIds);
+    const saved = await placeEntries(trx, userId, lastVersions(writes));
+    const added = [...saved, ...(await placeEntries(trx, userId, orphans))];
+    if (added.length + removed.length > 0) {
+      await followEntryChanges(trx, userId, { added, removed }, now);
+    }
+
+    return {
+      saved: saved.length,
+      duplicates: valid.length - saved.length - refused.length,
+      rejected: [...rejected, ...refused],
+    };
   });
-
-  return { saved, duplicates: valid.length - saved, rejected };
 }

@@ -15,4 +15,17 @@ export interface EntryTables {
     origin: string | null;
     mgdl: GeneratedAlways<number | null>;
   };
+  /** Known, but never shown or counted: what the member deleted, and echoes of device readings. */
+  hiddenEntries: {
+    userId: string;
+    id: string;
+    /** The entry that this one repeats. Null for a deleted entry. */
+    echoOf: string | null;
+    // The rest are kept only of device entries.
+    type: EntryType | null;
+    takenAt: string | null;
+    value: ColumnType<Entry['value'] | null, string | undefined, string>;
+    deviceRecordId: string | null;
+    origin: string | null;
+  };
 }

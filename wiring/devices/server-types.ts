@@ -1,1 +1,1 @@
-export interface Tables {}
+export type { DeviceTables as Tables } from '@/server/devices/tables';

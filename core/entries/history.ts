@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import { type Entry, entrySchema } from '@/core/entries/entry';
+import { type Change, type ShownEntry, withUnsentChanges } from '@/core/entries/outbox';
+import { type Night, nightsOf } from '@/core/entries/sleep';
+
+/** A local day's sensor readings as one row. It takes the id and time of the newest. */
+const sensorDaySchema = z.object({
+  type: z.literal('sensorDay'),
+  id: z.string(),
+  takenAt: z.string(),
+  count: z.number(),
+  lowest: z.number(),
+  highest: z.number(),
+  meanMgdl: z.number(),
+  inRangePercent: z.number(),
+});
+export type SensorDay = z.infer<typeof sensorDaySchema>;
+
+export const historyItemSchema = z.discriminatedUnion('type', [sensorDaySchema, entrySchema]);
+export type HistoryItem = Entry | SensorDay;
+
+export interface FoldedNight extends Night {
+  type: 'night';
+  id: string;
+  takenAt: string;
+  parts: ShownEntry[];
+}
+
+export type HistoryRow = ShownEntry | SensorDay | FoldedNight;
+
+type Placed = Pick<Entry, 'id' | 'takenAt'>;
+
+export function newestRowFirst(a: Placed, b: Placed): number {
+  return a.takenAt + a.id < b.takenAt + b.id ? 1 : -1;
+}
+
+function isSleepFragment(entry: Entry): boolean {
+  return entry.type === 'sleep' && entry.source === 'device';
+}
+
+/** A watch writes a night as dozens of fragments. */
+function foldNights(fragments: ShownEntry[]): HistoryRow[] {
+  return nightsOf(fragments).flatMap((night): HistoryRow[] => {
+    const parts = fragments.filter(
+      ({ type, value }) => type === 'sleep' && value.start >= night.start && value.end <= night.end,
+    );
+    if (parts.length === 1) return parts;
+    return [{ ...night, type: 'night', id: night.end, takenAt: night.end, parts }];
+  });
+}
+
+/** What History lists, newest first: the server's items, with the outbox applied. */
+export function historyRows(items: HistoryItem[], unsent: Change[]): HistoryRow[] {
+  const entries = withUnsentChanges(
+    items.filter((item) => item.type !== 'sensorDay'),
+    unsent,
+  );
+  return [
+    ...items.filter((item) => item.type === 'sensorDay'),
+    ...entries.filter((entry) => !isSleepFragment(entry)),
+    ...foldNights(entries.filter(isSleepFragment)),
+  ].sort(newestRowFirst);
+}

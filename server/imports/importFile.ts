@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import { type DateOrder, FILE_RECORD_PREFIX, type ImportReport } from '@/core/devices/imports';
+import { inBatches } from '@/core/entries/batch';
+import type { Entry } from '@/core/entries/entry';
+import { toInstant } from '@/core/time';
+import type { Db } from '@/server/database/connect';
+import { saveEntries } from '@/server/entries/save';
+import { settleDateOrder } from '@/server/imports/dates';
+import { findLayout, type Layout } from '@/server/imports/layout';
+import { type FileReading, timeReadings } from '@/server/imports/readings';
+import { readRows } from '@/server/imports/rows';
+import { countSkips } from '@/server/imports/skips';
+
+const MAKERS: Record<Layout['format'], string> = { 'Dexcom Clarity': 'dexcom', LibreView: 'libre' };
+
+interface ImportOptions {
+  zone: string;
+  dateOrder?: DateOrder;
+  preview: boolean;
+}
+
+function entryOf({ key, time, value }: FileReading, { format, unit }: Layout): Entry {
+  return {
+    id: randomUUID(),
+    type: 'glucose',
+    source: 'device',
+    takenAt: toInstant(time),
+    value,
+    deviceRecordId: `${FILE_RECORD_PREFIX}${MAKERS[format]}:${key}`,
+    origin: `${format} file in ${unit}`,
+  };
+}
+
+/** Saves a batch at a time. If it is cut short, importing the file again brings the rest. */
+export async function importGlucoseFile(
+  db: Db,
+  userId: string,
+  file: Uint8Array,
+  { zone, dateOrder, preview }: ImportOptions,
+  now: Date,
+): Promise<ImportReport> {
+  const text = new TextDecoder().decode(file);
+  const layout = findLayout(text);
+  const skips = countSkips();
+  const { rows, dates } = await readRows(text, layout, skips);
+  const order = settleDateOrder(rows.length > 0 ? dates : [], dateOrder);
+  const readings = await timeReadings(rows, { zone, order, now }, skips);
+
+  const [first, last] = [readings[0], readings.at(-1)];
+  const report: ImportReport = {
+    format: layout.format,
+    unit: layout.unit,
+    readings: readings.length,
+    firstAt: first ? toInstant(first.time) : null,
+    lastAt: last ? toInstant(last.time) : null,
+    skipped: skips.list(),
+    saved: 0,
+    duplicates: 0,
+  };
+  if (preview) return report;
+
+  for (const batch of inBatches(readings)) {
+    const entries = batch.map((reading) => entryOf(reading, layout));
+    const { saved, duplicates } = await saveEntries(db, userId, entries, now);
+    report.saved += saved;
+    report.duplicates += duplicates;
+  }
+  return report;
+}
