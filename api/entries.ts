@@ -6,14 +6,21 @@ import { sendOutbox } from '@/api/outbox';
 import { type Pages, usePages, useRead } from '@/api/requests';
 import { keepSending } from '@/api/retryLoop';
 import type { Entry, EntryType } from '@/core/entries/entry';
+import type { HistoryItem } from '@/core/entries/history';
 import type { Change } from '@/core/entries/outbox';
+import type { Period } from '@/core/time';
 import { OUTBOX, TODAYS_ENTRIES } from '@/storage/entries';
 
 /** Every read that depends on entries has a key that starts with this one. */
 export const ENTRIES_KEY = ['entries'];
 
-export function useHistory(memberId: string, type?: EntryType): Pages<Entry> {
-  return usePages(ENTRIES_KEY, '/v1/entries', 'entries', { memberId, type });
+export function useHistory(memberId: string, type?: EntryType): Pages<HistoryItem> {
+  return usePages(ENTRIES_KEY, '/v1/history', 'entries', { memberId, type });
+}
+
+export function useSensorReadings(memberId: string, period: Period): Pages<Entry> {
+  const filter = { memberId, type: 'glucose', source: 'device', ...period };
+  return usePages(ENTRIES_KEY, '/v1/entries', 'entries', { ...filter, limit: 300 });
 }
 
 export function useTodaysEntries(day: string): UseQueryResult<Entry[]> {
@@ -30,12 +37,13 @@ export function useEntry(id: string): UseQueryResult<Entry> {
 
   function findOnPhone(): Entry | undefined {
     const listed = queryClient
-      .getQueriesData<InfiniteData<{ entries?: Entry[] }>>({
+      .getQueriesData<InfiniteData<{ entries?: HistoryItem[] }>>({
         queryKey: [...ENTRIES_KEY, 'pages'],
         type: 'active',
       })
       .flatMap(([, list]) => list?.pages ?? [])
-      .flatMap((page) => page.entries ?? []);
+      .flatMap((page) => page.entries ?? [])
+      .filter((item) => item.type !== 'sensorDay');
     return outbox.get(id)?.entry ?? listed.find((entry) => entry.id === id);
   }
 

@@ -1,8 +1,10 @@
 import { type Href, Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useKindProgress } from '@/api/devices';
 import { useMe } from '@/api/me';
 import { useUnsentChanges } from '@/api/entries';
 import { AdviceSteps } from '@/components/alerts/AdviceSteps';
+import { SensorAlarmsNotice } from '@/components/alerts/SensorAlarmsNotice';
 import { goBack } from '@/components/navigation/goBack';
 import { Button } from '@/components/ui/Button';
 import { IconBadge } from '@/components/ui/Icon';
@@ -13,14 +15,18 @@ import { Text } from '@/components/ui/Text';
 import { sizes } from '@/constants/theme';
 import { useNow } from '@/context/clock';
 import { describeReading } from '@/core/entries/describe';
-import type { EntryOf } from '@/core/entries/entry';
+import type { DraftOf } from '@/core/entries/entry';
 import { adviceFor, alertFor, coachNoteFor } from '@/core/glucose/alerts';
 import type { GlucoseUnit } from '@/core/glucose/units';
 import { describeMoment } from '@/core/wording';
 
-export type AlertParams = { id: string; mgdl: string; shown: string; takenAt: string };
+/** A reading straight from the health platform has no id yet. */
+export type AlertParams = { id?: string; mgdl: string; shown: string; takenAt: string };
 
-export function alertHref({ id, takenAt, value }: EntryOf<'glucose'>, unit: GlucoseUnit): Href {
+export function alertHref(
+  { id, takenAt, value }: DraftOf<'glucose'> & { id?: string },
+  unit: GlucoseUnit,
+): Href {
   const params: AlertParams = {
     id,
     takenAt,
@@ -33,7 +39,12 @@ export function alertHref({ id, takenAt, value }: EntryOf<'glucose'>, unit: Gluc
 export function GlucoseAlert({ id, mgdl, shown, takenAt }: AlertParams): ReactNode {
   const me = useMe();
   const now = useNow();
-  const isSent = !useUnsentChanges().some((change) => change.id === id);
+  const isFromSensor = !id;
+  const isInOutbox = useUnsentChanges().some((change) => change.id === id);
+  const isSynced = useKindProgress().some(
+    ({ id: kind, newestAt = '' }) => kind === 'glucose' && newestAt >= takenAt,
+  );
+  const isSent = isFromSensor ? isSynced : !isInOutbox;
   const advice = adviceFor(Number(mgdl), takenAt, now);
   if (!advice) return <Redirect href="/" />;
 
@@ -51,11 +62,13 @@ export function GlucoseAlert({ id, mgdl, shown, takenAt }: AlertParams): ReactNo
           {shown}
         </Text>
         <Text variant="small" tone="neutral">
-          Saved · {describeMoment(takenAt, now, me.timezone)}
+          {isFromSensor ? 'From your device' : 'Saved'} ·{' '}
+          {describeMoment(takenAt, now, me.timezone)}
         </Text>
       </Column>
       <AdviceSteps advice={advice} />
       <Notice tone="neutral" icon="person-outline" text={coachNoteFor({ ...me, isSent })} />
+      {isFromSensor && <SensorAlarmsNotice />}
     </Screen>
   );
 }

@@ -13,7 +13,7 @@ import { formatTime } from '@/core/wording';
 
 interface EntryRowProps {
   entry: ShownEntry;
-  person: Person;
+  person: Pick<Person, 'timezone' | 'glucoseUnit'>;
   onPress?: () => void;
 }
 

@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useMe } from '@/api/me';
 import { useHistory, useUnsentChanges } from '@/api/entries';
 import { EntryRow } from '@/components/history/EntryRow';
+import { NightRow, SensorDayRow } from '@/components/history/foldedRows';
 import { Chips } from '@/components/ui/Chips';
 import { Column } from '@/components/ui/layout';
 import { OfflineNotice } from '@/components/ui/Notice';
@@ -13,7 +14,7 @@ import { useLocalDay } from '@/context/clock';
 import type { Person } from '@/core/accounts/user';
 import { TYPE_LABELS } from '@/core/entries/describe';
 import type { EntryType } from '@/core/entries/entry';
-import { type ShownEntry, withUnsentChanges } from '@/core/entries/outbox';
+import { type HistoryRow, historyRows } from '@/core/entries/history';
 import { localDay } from '@/core/time';
 import { describeDay } from '@/core/wording';
 
@@ -28,11 +29,18 @@ export function History({ person }: { person: Person }): ReactNode {
   const unsent = useUnsentChanges().filter(
     ({ entry }) => isMine && (filter === 'all' || entry.type === filter),
   );
-  const entries = withUnsentChanges(pages.data ?? [], unsent);
+  const rows = historyRows(pages.data ?? [], unsent);
+  const open = isMine ? (id: string) => router.push(`/entries/${id}`) : undefined;
 
-  function renderEntry(entry: ShownEntry, index: number): ReactElement {
-    const day = localDay(entry.takenAt, person.timezone);
-    const newer = entries[index - 1];
+  function cardOf(row: HistoryRow): ReactNode {
+    if (row.type === 'sensorDay') return <SensorDayRow day={row} person={person} />;
+    if (row.type === 'night') return <NightRow night={row} person={person} onOpenPart={open} />;
+    return <EntryRow entry={row} person={person} onPress={open && (() => open(row.id))} />;
+  }
+
+  function renderRow(row: HistoryRow, index: number): ReactElement {
+    const day = localDay(row.takenAt, person.timezone);
+    const newer = rows[index - 1];
     const startsDay = !newer || localDay(newer.takenAt, person.timezone) !== day;
     return (
       <>
@@ -41,11 +49,7 @@ export function History({ person }: { person: Person }): ReactNode {
             {describeDay(day, today)}
           </Text>
         )}
-        <EntryRow
-          entry={entry}
-          person={person}
-          onPress={isMine ? () => router.push(`/entries/${entry.id}`) : undefined}
-        />
+        {cardOf(row)}
       </>
     );
   }
@@ -53,13 +57,13 @@ export function History({ person }: { person: Person }): ReactNode {
   return (
     <PagedList
       pages={pages}
-      items={entries}
-      keyOf={(entry) => entry.id}
-      renderItem={renderEntry}
+      items={rows}
+      keyOf={(row) => row.id}
+      renderItem={renderRow}
       header={
         <Column gap="sm">
           <Chips options={FILTERS} value={filter} onChange={setFilter} scrolls />
-          {entries.length > 0 && (
+          {rows.length > 0 && (
             <OfflineNotice text="Some entries may be missing until you reconnect." />
           )}
         </Column>

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { DeviceLink, HealthPlatform } from '@/core/devices/link';
 import type { Db } from '@/server/database/connect';
 import { removeSyncedEntries } from '@/server/entries/remove';
+import { notFound } from '@/server/http/refusal';
 
 const LINK_FIELDS = ['id', 'platform', 'connected', 'lastSyncAt'] as const;
 
@@ -31,20 +32,19 @@ export async function recordSync(db: Db, userId: string, now: Date): Promise<voi
     .execute();
 }
 
-/** Gives how many entries were removed. */
 export function disconnectLink(
   db: Db,
   userId: string,
   synced: 'keep' | 'remove',
   now: Date,
-): Promise<number> {
+): Promise<DeviceLink> {
   return db.transaction().execute(async (trx) => {
-    const removed = synced === 'remove' ? await removeSyncedEntries(trx, userId, now) : 0;
-    await trx
+    if (synced === 'remove') await removeSyncedEntries(trx, userId, now);
+    return trx
       .updateTable('deviceLinks')
       .set({ connected: false, id: synced === 'remove' ? randomUUID() : undefined })
       .where('userId', '=', userId)
-      .execute();
-    return removed;
+      .returning(LINK_FIELDS)
+      .executeTakeFirstOrThrow(() => notFound('connection'));
   });
 }

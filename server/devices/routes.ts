@@ -7,8 +7,6 @@ import { removeDeviceRecords } from '@/server/entries/remove';
 import { type Api, doneSchema } from '@/server/http/api';
 import type { ServerServices } from '@/server/services';
 
-const removedSchema = z.object({ removed: z.number() });
-
 export function deviceRoutes(api: Api, { db, now }: ServerServices): void {
   api.get('/v1/devices/link', {
     schema: {
@@ -31,11 +29,9 @@ export function deviceRoutes(api: Api, { db, now }: ServerServices): void {
     schema: {
       summary: 'Disconnect, and keep or remove what was synced',
       querystring: z.object({ synced: z.enum(['keep', 'remove']).default('keep') }),
-      response: { 200: removedSchema },
+      response: { 200: deviceLinkSchema },
     },
-    handler: async ({ user, query }) => ({
-      removed: await disconnectLink(db, user.id, query.synced, now()),
-    }),
+    handler: ({ user, query }) => disconnectLink(db, user.id, query.synced, now()),
   });
 
   api.post('/v1/devices/syncs', {
@@ -54,7 +50,7 @@ export function deviceRoutes(api: Api, { db, now }: ServerServices): void {
           .array(freeText(200))
           .max(MAX_BATCH_SIZE, 'Send at most 1,000 ids at a time.'),
       }),
-      response: { 200: removedSchema },
+      response: { 200: z.object({ removed: z.number() }) },
     },
     handler: async ({ user, body }) => ({
       removed: await removeDeviceRecords(db, user.id, body.deviceRecordIds, now()),

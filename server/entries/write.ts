@@ -31,9 +31,6 @@ async function insertEchoes(trx: Db, userId: string, echoes: MaybeEcho[]): Promi
 async function setEchoesAside(trx: Db, userId: string, records: Entry[]): Promise<Entry[]> {
   if (records.length === 0) return [];
   const neighbours = await findNeighbours(trx, userId, records);
-  const origins = new Set([...records, ...neighbours].map((entry) => entry.origin ?? ''));
-  if (origins.size === 1) return records;
-
   const { fresh, echoes } = separateEchoes(records, neighbours);
   await insertEchoes(trx, userId, echoes);
   return fresh;

@@ -1,4 +1,6 @@
+import { emptyHealthSource } from '@/dev/standIns/healthSource';
+
 /** Fresh stand-ins for one test's phone. */
 export function testServices() {
-  return {};
+  return { healthSource: emptyHealthSource(), pickFile: async () => null };
 }

@@ -40,3 +40,14 @@ test('deleting a low withdraws its flag', async () => {
 
   expect(await flagsSeenBy(coach)).toBe(0);
 });
+
+test('editing only the note leaves a seen flag seen', async () => {
+  const { member, coach } = await server.memberWithCoach();
+  const low = glucose(55);
+  await member.log(low);
+  await server.db.updateTable('flags').set({ seenAt: low.takenAt }).execute();
+
+  await member.log({ ...low, note: 'After a run' });
+
+  expect(await flagsSeenBy(coach)).toBe(0);
+});
