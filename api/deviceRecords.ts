@@ -13,7 +13,7 @@ import type { HealthSource } from '@/services/health/healthSource';
 import type { Shelf } from '@/storage/shelf';
 
 /** A full page is about 250 KB, which a poor connection cannot send in the usual time. */
-const PAGE_TIMEOUT_MS = 60_000;
+const PATIENTLY = { timeout: 60_000 };
 
 export interface RecordRoute {
   source: HealthSource;
@@ -22,15 +22,29 @@ export interface RecordRoute {
   newId: () => string;
 }
 
-async function sendPage({ http, newId }: RecordRoute, page: RecordPage): Promise<BatchResult[]> {
-  const config = { timeout: PAGE_TIMEOUT_MS };
-  for (const deviceRecordIds of inBatches(page.deletedIds)) {
-    await http.post('/v1/devices/deletions', { deviceRecordIds }, config);
+async function sendDeletions(http: AxiosInstance, recordIds: string[]): Promise<void> {
+  for (const deviceRecordIds of inBatches(recordIds)) {
+    await http.post('/v1/devices/deletions', { deviceRecordIds }, PATIENTLY);
   }
+}
+
+async function sendPage({ http, newId }: RecordRoute, page: RecordPage): Promise<BatchResult[]> {
+  await sendDeletions(http, page.deletedIds);
+
+  const lastVersions = new Map(page.records.map((record) => [record.deviceRecordId, record]));
   const results: BatchResult[] = [];
-  for (const records of inBatches(page.records)) {
+  for (const records of inBatches([...lastVersions.values()])) {
     const entries = records.map((record) => ({ ...record, id: newId(), source: 'device' }));
-    results.push((await http.post<BatchResult>('/v1/entries', { entries }, config)).data);
+    const { data: result } = await http.post<BatchResult>('/v1/entries', { entries }, PATIENTLY);
+    results.push(result);
+
+    // A record that was changed into an unusable one must not live on with its old value.
+    const rejectedIds = new Set(result.rejected.map(({ id }) => id));
+    const unusable = entries.filter(({ id }) => rejectedIds.has(id));
+    await sendDeletions(
+      http,
+      unusable.map((entry) => entry.deviceRecordId),
+    );
   }
   return results;
 }
