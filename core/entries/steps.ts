@@ -1,5 +1,5 @@
 import { entriesOfType, type Entry, type EntryOf } from '@/core/entries/entry';
-import { localDay } from '@/core/time';
+import { HOUR_MS, localDay, msBetween } from '@/core/time';
 
 export interface DaySteps {
   device: number;
@@ -8,9 +8,13 @@ export interface DaySteps {
 
 const DAY_TOTAL_ID = /^steps:(\d{4}-\d{2}-\d{2})$/;
 
-/** The day that a device's daily total is for, or undefined for any other activity. */
+/** A day begins in the first time zone this long before it does in UTC. */
+const FIRST_ZONE_LEAD_MS = 14 * HOUR_MS;
+
+/** The day that a device's daily total is for. Naming a day that is still to come does not fill it. */
 function dayOfTotal(entry: EntryOf<'activity'>): string | undefined {
-  return entry.source === 'device' ? entry.deviceRecordId?.match(DAY_TOTAL_ID)?.[1] : undefined;
+  const day = entry.source === 'device' && entry.deviceRecordId?.match(DAY_TOTAL_ID)?.[1];
+  return day && msBetween(entry.takenAt, day) <= FIRST_ZONE_LEAD_MS ? day : undefined;
 }
 
 export function stepDayOf(entry: EntryOf<'activity'>, zone: string): string {

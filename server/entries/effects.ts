@@ -1,3 +1,4 @@
+import { updateChallengeTotals } from '@/server/challenges/steps';
 import type { Db } from '@/server/database/connect';
 import type { EntryChanges } from '@/server/entries/changes';
 import { updateFlags } from '@/server/flags/update';
@@ -10,4 +11,5 @@ export async function followEntryChanges(
   now: Date,
 ): Promise<void> {
   await updateFlags(trx, userId, changes, now);
+  await updateChallengeTotals(trx, userId, changes, now);
 }
