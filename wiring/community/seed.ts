@@ -1,13 +1,10 @@
-import type { Cast } from '@/dev/seed/cast';
 import type { UserRow } from '@/server/accounts/tables';
+import { acceptTerms } from '@/server/community/profiles';
 import type { Db } from '@/server/database/connect';
 
-/** Demo data, after the cast and its logs exist. */
-export async function seed(_db: Db, _cast: Cast, _now: Date): Promise<void> {}
+export { seedCommunity as seed } from '@/dev/seed/community';
+
 /** Runs for each login that `npm run dev:token` creates. */
-export async function prepareLogin(
-  _db: Db,
-  _user: UserRow,
-  _login: string,
-  _now: Date,
-): Promise<void> {}
+export function prepareLogin(db: Db, user: UserRow, _login: string, now: Date): Promise<void> {
+  return acceptTerms(db, user.id, now);
+}

@@ -1,0 +1,43 @@
+import type { UserRow } from '@/server/accounts/tables';
+import { onboardLogin } from '@/dev/logins';
+import { chooseName } from '@/server/community/names';
+import { acceptTerms } from '@/server/community/profiles';
+import type { Db } from '@/server/database/connect';
+
+const NAMES = [
+  'Hill Hannah',
+  'Dev on Foot',
+  'Nana Jo',
+  'Tomasz W',
+  'Slow and Sure',
+  'Bex',
+  'Marathon Mo',
+  'Lena K',
+  'Dog Walker Dan',
+  'Cure Coach',
+  'Best Deals Daily',
+  'Night Owl Ri',
+] as const;
+export type CrowdName = (typeof NAMES)[number];
+
+const UNNAMED = 14;
+
+/** The other members, who fill the boards and circles. */
+export interface Crowd {
+  all: UserRow[];
+  named: Record<CrowdName, UserRow>;
+}
+
+export async function createCrowd(db: Db, timezone: string, now: Date): Promise<Crowd> {
+  const all = await Promise.all(
+    Array.from({ length: NAMES.length + UNNAMED }, async (_, index) => {
+      const member = await onboardLogin(db, `crowd-${index}`, { timezone }, now);
+      await acceptTerms(db, member.id, now);
+      const name = NAMES[index];
+      if (name) await chooseName(db, member.id, name);
+      return member;
+    }),
+  );
+  const named = Object.fromEntries(NAMES.map((name, index) => [name, all[index]]));
+  return { all, named: named as Crowd['named'] };
+}
