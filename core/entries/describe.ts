@@ -47,6 +47,8 @@ export const ACTIVITY_LABELS: Record<string, string> = {
   other: 'Other',
 };
 
+export const DOSE_MARK_LABELS = { taken: 'Taken', skipped: 'Skipped' };
+
 const BEYOND_SENSOR_LABELS = { low: 'Low', high: 'High' };
 
 export function describeReading({ mgdl, beyondSensor }: GlucoseValue, unit: GlucoseUnit): string {
@@ -96,6 +98,9 @@ export function describeEntry({ type, value }: Draft, unit: GlucoseUnit): Descri
         subject: 'Sleep',
       };
     case 'medicine':
-      return { headline: value.dose, subject: value.status === 'taken' ? 'Taken' : 'Skipped' };
+      return {
+        headline: [value.name, value.dose].filter(Boolean).join(' ') || TYPE_LABELS.medicine,
+        subject: DOSE_MARK_LABELS[value.status],
+      };
   }
 }

@@ -88,4 +88,9 @@ export const medicineValueSchema = z.object({
   medicationId: z.guid('Choose a medicine.'),
   dose: freeText(60),
   status: z.enum(['taken', 'skipped']),
+  /** The medicine's name at the time, for History. */
+  name: freeText(80).optional(),
+  /** The dose that this answers, by the member's own clock, as in `2027-01-31T08:00`. */
+  due: z.iso.datetime({ local: true, precision: -1 }).optional(),
 });
+export type MedicineValue = z.infer<typeof medicineValueSchema>;
