@@ -9,7 +9,7 @@ import { indicators } from '@/server/trends/indicators';
 // The extra hour is the one that a clock change can add.
 const MAX_PERIOD_MS = MAX_TREND_DAYS * DAY_MS + HOUR_MS;
 
-const trendQuerySchema = memberQuerySchema
+export const trendQuerySchema = memberQuerySchema
   .extend({ from: instantSchema, to: instantSchema })
   .refine(({ from, to }) => from < to, 'The period must end after it starts.')
   .refine(

@@ -1,8 +1,10 @@
+import { devAi } from '@/dev/ai';
+import { createFakeAi } from '@/test/support/fakeAi';
 import type { ServerParts } from '@/wiring/logging/server-types';
 
 export function devServerParts(): ServerParts {
-  return {};
+  return { ai: devAi() };
 }
 export function testServerParts() {
-  return {};
+  return { ai: createFakeAi() };
 }

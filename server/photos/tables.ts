@@ -1,0 +1,3 @@
+export interface PhotoTables {
+  photos: { userId: string; id: string; createdAt: string; jpeg: Buffer };
+}
