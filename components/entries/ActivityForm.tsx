@@ -35,7 +35,7 @@ export function ActivityForm(props: EntryFormProps): ReactNode {
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: {
-      ...useEntryDefaults(props.draft),
+      ...useEntryDefaults(props.draft ?? props.start),
       kind: firstKind,
       minutes: String(before?.minutes || ''),
       steps: String(before?.steps || ''),

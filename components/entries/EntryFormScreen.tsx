@@ -4,14 +4,19 @@ import { z } from 'zod';
 import { useMe } from '@/api/me';
 import { InstantField, TextField } from '@/components/forms/fields';
 import { FormScreen } from '@/components/forms/FormScreen';
+import { Photo } from '@/components/photos/Photo';
 import { useServices } from '@/context/services';
 import { type Draft, FUTURE_TIME_MESSAGE, isInFuture, noteSchema } from '@/core/entries/entry';
 import { instantSchema } from '@/core/time';
 
+type DraftStart = Pick<Draft, 'takenAt' | 'note' | 'photoUrl'>;
+
 export interface EntryFormProps {
   /** What the form starts with. Absent for a new entry. */
   draft?: Draft;
-  /** Which vital or activity a new entry starts as. */
+  /** What a new entry keeps of a text or photo that could not be read. */
+  start?: DraftStart;
+  /** Which vital, activity or medicine a new entry starts as. */
   kind?: string;
   onSave: (draft: Draft) => Promise<void>;
   /** Sits at the end of the header. */
@@ -23,44 +28,53 @@ export interface EntryFormProps {
 /** The fields that every entry has. Each form extends it with its own. */
 export const entryFormSchema = z.object({ takenAt: instantSchema, note: noteSchema });
 
-export function useEntryDefaults(draft: Draft | undefined): z.input<typeof entryFormSchema> {
+export function useEntryDefaults(draft: DraftStart | undefined): z.input<typeof entryFormSchema> {
   const { now } = useServices();
   return { takenAt: draft?.takenAt ?? now().toISOString(), note: draft?.note ?? '' };
 }
 
-interface EntryFormScreenProps<Typed extends FieldValues, Valid> extends EntryFormProps {
-  title: string;
+interface DraftForm<Typed extends FieldValues, Valid> extends EntryFormProps {
   form: UseFormReturn<Typed, unknown, Valid>;
   toDraft: (values: Valid) => Draft;
   /** The form's own time field, if it has one in place of "When". */
   timeField?: Path<Typed>;
-  children: ReactNode;
 }
 
-export function EntryFormScreen<Typed extends FieldValues, Valid>({
-  title,
+/** What follows once a form's fields are valid. */
+export function useSaveDraft<Typed extends FieldValues, Valid>({
   form,
   toDraft,
   timeField,
   draft,
+  start,
   onSave,
-  accessory,
-  intro,
-  children,
-}: EntryFormScreenProps<Typed, Valid>): ReactNode {
+}: DraftForm<Typed, Valid>): (values: Valid) => Promise<void> {
   const { now } = useServices();
-  const { timezone } = useMe();
-
-  async function save(values: Valid): Promise<void> {
-    const edited = { photoUrl: draft?.photoUrl, ...toDraft(values) };
+  return async (values) => {
+    const edited = { photoUrl: (draft ?? start)?.photoUrl, ...toDraft(values) };
     if (isInFuture(edited, now()))
       form.setError(timeField ?? ('takenAt' as Path<Typed>), { message: FUTURE_TIME_MESSAGE });
     else await onSave(edited);
-  }
+  };
+}
+
+interface EntryFormScreenProps<Typed extends FieldValues, Valid> extends DraftForm<Typed, Valid> {
+  title: string;
+  children: ReactNode;
+}
+
+export function EntryFormScreen<Typed extends FieldValues, Valid>(
+  props: EntryFormScreenProps<Typed, Valid>,
+): ReactNode {
+  const { title, form, timeField, draft, start, accessory, intro, children } = props;
+  const { timezone } = useMe();
+  const save = useSaveDraft(props);
+  const photoUrl = (draft ?? start)?.photoUrl;
 
   return (
     <FormScreen title={title} form={form} onSubmit={save} accessory={accessory}>
       {intro}
+      {photoUrl ? <Photo url={photoUrl} label="Photo of this entry" /> : null}
       {children}
       {!timeField && <InstantField name="takenAt" label="When" zone={timezone} />}
       <TextField name="note" label="Note" placeholder="Optional" />

@@ -23,7 +23,7 @@ export function GlucoseForm(props: EntryFormProps): ReactNode {
       entryFormSchema.extend({ mgdl: typedGlucose(unit), context: glucoseContextSchema }),
     ),
     defaultValues: {
-      ...useEntryDefaults(props.draft),
+      ...useEntryDefaults(props.draft ?? props.start),
       mgdl: shownBefore,
       context: before?.context ?? 'random',
     },

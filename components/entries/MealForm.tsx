@@ -1,76 +1,75 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
-import { useFieldArray, useForm } from 'react-hook-form';
+import { type ReactNode, useRef } from 'react';
+import { useFieldArray, useForm, useFormState } from 'react-hook-form';
 import { z } from 'zod';
 import {
   type EntryFormProps,
   entryFormSchema,
   EntryFormScreen,
   useEntryDefaults,
+  useSaveDraft,
 } from '@/components/entries/EntryFormScreen';
-import { TextField } from '@/components/forms/fields';
-import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/layout';
-import { mealItemSchema } from '@/core/entries/values';
-import { typedDecimal, zeroWhenEmpty } from '@/core/numbers';
+import { FoodPicker } from '@/components/foods/FoodPicker';
+import { PlateItem } from '@/components/foods/PlateItem';
+import { PlateTotal } from '@/components/foods/PlateTotal';
+import { toTypedItem, typedItemSchema } from '@/components/foods/typedItem';
+import { useErrorToast } from '@/components/ui/useErrorToast';
+import type { Draft } from '@/core/entries/entry';
+import { type MealItem, mealValueSchema } from '@/core/entries/values';
 
-const typedItem = z
-  .object({
-    name: z.string(),
-    grams: zeroWhenEmpty(typedDecimal),
-    carbsG: typedDecimal,
-    kcal: zeroWhenEmpty(typedDecimal),
-  })
-  .pipe(mealItemSchema);
-const schema = entryFormSchema.extend({ items: z.array(typedItem) });
+const schema = entryFormSchema.extend({
+  items: z
+    .array(typedItemSchema.extend({ portion: z.string().optional() }))
+    .transform((items): MealItem[] => items)
+    .pipe(mealValueSchema.shape.items),
+});
+
+function toDraft({ items, ...entry }: z.output<typeof schema>): Draft {
+  return { ...entry, type: 'meal', value: { items } };
+}
 
 export function MealForm(props: EntryFormProps): ReactNode {
-  const before =
-    props.draft?.type === 'meal'
-      ? props.draft.value.items
-      : [{ name: '', grams: '', carbsG: '', kcal: '' }];
-  const form = useForm({
+  const before = props.draft?.type === 'meal' ? props.draft.value.items : [];
+  const form = useForm<z.input<typeof schema>, unknown, z.output<typeof schema>>({
     resolver: zodResolver(schema),
     defaultValues: {
-      ...useEntryDefaults(props.draft),
-      items: before.map(({ name, grams, carbsG, kcal }) => ({
-        name,
-        grams: String(grams),
-        carbsG: String(carbsG),
-        kcal: String(kcal),
-      })),
+      ...useEntryDefaults(props.draft ?? props.start),
+      items: before.map(toTypedItem),
     },
   });
-  const { fields } = useFieldArray({ control: form.control, name: 'items' });
+  const { fields, append, remove, replace } = useFieldArray({
+    control: form.control,
+    name: 'items',
+  });
+  const { errors } = useFormState({ control: form.control });
+  const save = useSaveDraft({ ...props, form, toDraft });
+  const showError = useErrorToast();
+  const isRepeating = useRef(false);
+
+  async function repeat(items: MealItem[]): Promise<void> {
+    if (isRepeating.current) return;
+    isRepeating.current = true;
+    replace(items.map(toTypedItem));
+    await form.handleSubmit(save)().catch(showError);
+    isRepeating.current = false;
+  }
 
   return (
-    <EntryFormScreen
-      {...props}
-      title="Meal"
-      form={form}
-      toDraft={({ items, ...entry }) => ({ ...entry, type: 'meal', value: { items } })}
-    >
-      {fields.map(({ id }, index) => (
-        <Card key={id}>
-          <TextField name={`items.${index}.name`} label="Food" />
-          <Row isTopAligned>
-            <TextField
-              name={`items.${index}.carbsG`}
-              label="Carbs"
-              unit="g"
-              inputMode="decimal"
-              fills
-            />
-            <TextField
-              name={`items.${index}.grams`}
-              label="Portion"
-              unit="g"
-              inputMode="decimal"
-              fills
-            />
-            <TextField name={`items.${index}.kcal`} label="kcal" inputMode="decimal" fills />
-          </Row>
-        </Card>
+    <EntryFormScreen {...props} title="Meal" form={form} toDraft={toDraft}>
+      <FoodPicker
+        isPlateEmpty={fields.length === 0}
+        error={errors.items?.message ?? errors.items?.root?.message}
+        onAdd={(foods) =>
+          append(
+            foods.map((food) => ({ ...food, ...toTypedItem(food) })),
+            { shouldFocus: false },
+          )
+        }
+        onLog={repeat}
+      />
+      {fields.length > 0 && <PlateTotal />}
+      {fields.map(({ id, portion }, index) => (
+        <PlateItem key={id} index={index} portion={portion} onRemove={() => remove(index)} />
       ))}
     </EntryFormScreen>
   );

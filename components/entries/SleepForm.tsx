@@ -11,7 +11,6 @@ import {
 import { InstantField } from '@/components/forms/fields';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { useServices } from '@/context/services';
 import { usualLastNight } from '@/core/entries/sleep';
 import { sleepValueSchema } from '@/core/entries/values';
 import { MINUTE_MS, msBetween } from '@/core/time';
@@ -20,13 +19,16 @@ import { formatDuration } from '@/core/wording';
 const schema = entryFormSchema.extend({ value: sleepValueSchema });
 
 export function SleepForm(props: EntryFormProps): ReactNode {
-  const { now } = useServices();
   const zone = useMe().timezone;
+  const defaults = useEntryDefaults(props.draft ?? props.start);
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: {
-      ...useEntryDefaults(props.draft),
-      value: props.draft?.type === 'sleep' ? props.draft.value : usualLastNight(now(), zone),
+      ...defaults,
+      value:
+        props.draft?.type === 'sleep'
+          ? props.draft.value
+          : usualLastNight(new Date(defaults.takenAt), zone),
     },
   });
   const { start, end } = useWatch({ control: form.control, name: 'value' });

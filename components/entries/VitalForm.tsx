@@ -29,7 +29,7 @@ export function VitalForm(props: EntryFormProps): ReactNode {
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: {
-      ...useEntryDefaults(props.draft),
+      ...useEntryDefaults(props.draft ?? props.start),
       value: {
         kind: before?.kind ?? vitalKindSchema.catch('weight').parse(props.kind),
         numbers: [first, second],

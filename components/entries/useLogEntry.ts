@@ -4,16 +4,21 @@ import { useMe } from '@/api/me';
 import { useEntryWrites } from '@/api/entries';
 import { alertHref } from '@/components/alerts/GlucoseAlert';
 import { goBack } from '@/components/navigation/goBack';
+import { useErrorToast } from '@/components/ui/useErrorToast';
 import { useShowToast } from '@/context/toasts';
 import { describeEntry } from '@/core/entries/describe';
 import type { Entry } from '@/core/entries/entry';
 import { alertFor } from '@/core/glucose/alerts';
 
 /** Saves an entry, leaves its form, and then says "saved" or shows the reading's alert. */
-export function useLogEntry(): (entry: Entry, leaveForm?: () => void) => Promise<void> {
+export function useLogEntry({ offersUndo = false }: { offersUndo?: boolean } = {}): (
+  entry: Entry,
+  leaveForm?: () => void,
+) => Promise<void> {
   const { glucoseUnit } = useMe();
-  const { save } = useEntryWrites();
+  const { save, remove } = useEntryWrites();
   const showToast = useShowToast();
+  const showError = useErrorToast();
 
   return async (entry, leaveForm = goBack) => {
     await save(entry);
@@ -23,7 +28,12 @@ export function useLogEntry(): (entry: Entry, leaveForm?: () => void) => Promise
       router.push(alertHref(entry, glucoseUnit));
     } else {
       void notificationAsync(NotificationFeedbackType.Success);
-      showToast({ text: `Saved ${describeEntry(entry, glucoseUnit).headline}` });
+      showToast({
+        text: `Saved ${describeEntry(entry, glucoseUnit).headline}`,
+        action: offersUndo
+          ? { label: 'Undo', onPress: () => remove(entry).catch(showError) }
+          : undefined,
+      });
     }
   };
 }

@@ -1,6 +1,8 @@
 import { type ReactNode, useState } from 'react';
+import { useAdherence } from '@/api/medicines';
 import { useGlucoseTrend, useIndicators } from '@/api/trends';
 import { LOOKS } from '@/components/entries/looks';
+import { AdherenceCard } from '@/components/medicines/AdherenceCard';
 import { DailyCard, GlucoseCard, WeightCard } from '@/components/trends/cards';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loaded } from '@/components/ui/Loaded';
@@ -18,8 +20,11 @@ export function Trends({ person }: { person: Person }): ReactNode {
   const period = periodOfDays(shiftDay(today, 1 - Number(span)), today, person.timezone);
   const glucose = useGlucoseTrend(person.id, period);
   const indicators = useIndicators(person.id, period);
+  const adherence = useAdherence(person.id, period);
   const isEmpty =
-    glucose.data?.count === 0 && Object.values(indicators.data ?? {}).flat().length === 0;
+    glucose.data?.count === 0 &&
+    adherence.data?.days.length === 0 &&
+    Object.values(indicators.data ?? {}).flat().length === 0;
   const shared = { person, period };
 
   return (
@@ -52,6 +57,7 @@ export function Trends({ person }: { person: Person }): ReactNode {
                 days={sleepMinutes.map(({ day, value }) => ({ day, value: value / 60 }))}
                 format={(hours) => formatDuration(hours * 60)}
               />
+              <AdherenceCard {...shared} />
             </>
           )}
         </Loaded>

@@ -1,3 +1,4 @@
+import { loggingServices } from '@/dev/loggingServices';
 import type { Services } from '@/wiring/logging/services';
 
-export const services: Services = {};
+export const services: Services = loggingServices;

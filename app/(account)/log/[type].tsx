@@ -7,7 +7,7 @@ import { entryTypeSchema } from '@/core/entries/entry';
 
 export default function LogRoute(): ReactNode {
   const { type, kind } = useLocalSearchParams<{ type: string; kind?: string }>();
-  const logEntry = useLogEntry();
+  const logEntry = useLogEntry({ offersUndo: true });
   const [id] = useState(() => randomUUID());
   return (
     <EntryForm

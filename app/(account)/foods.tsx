@@ -1,0 +1,1 @@
+export { FoodLibrary as default } from '@/components/foods/FoodLibrary';

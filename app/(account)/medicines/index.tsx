@@ -1,0 +1,1 @@
+export { MedicineList as default } from '@/components/medicines/MedicineList';

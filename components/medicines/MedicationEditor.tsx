@@ -1,0 +1,130 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import { type ReactNode, useState } from 'react';
+import { useForm, useFormContext, useWatch } from 'react-hook-form';
+import { useRemoveMedication, useSaveMedication } from '@/api/medicines';
+import {
+  ChoiceField,
+  ClockTimesField,
+  MultiChoiceField,
+  SwitchField,
+  TextField,
+} from '@/components/forms/fields';
+import { FormScreen } from '@/components/forms/FormScreen';
+import { goBack } from '@/components/navigation/goBack';
+import { IconButton } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { OfflineNotice } from '@/components/ui/Notice';
+import { ConfirmSheet } from '@/components/ui/Sheet';
+import { useShowToast } from '@/context/toasts';
+import {
+  FREQUENCY_LABELS,
+  MAX_DOSES_A_DAY,
+  type Medication,
+  type MedicationFields,
+  medicationFieldsSchema,
+  WEEKDAY_LABELS,
+} from '@/core/medicines/medication';
+
+const NEW_MEDICATION: MedicationFields = {
+  name: '',
+  dose: '',
+  frequency: 'daily',
+  schedule: ['08:00'],
+  weekdays: [],
+  active: true,
+};
+
+function RemoveButton({ medication }: { medication: Medication }): ReactNode {
+  const { reset } = useFormContext();
+  const removal = useRemoveMedication(medication.id);
+  const [isAsking, setIsAsking] = useState(false);
+
+  function remove(): void {
+    // Or leaving would ask about unsaved changes to a medicine that is gone.
+    reset();
+    removal.mutate(undefined, {
+      onSuccess: () => {
+        setIsAsking(false);
+        goBack();
+      },
+    });
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="trash-outline"
+        tone="danger"
+        label="Remove medicine"
+        onPress={() => setIsAsking(true)}
+      />
+      {isAsking && (
+        <ConfirmSheet
+          title={`Remove ${medication.name}?`}
+          text="Its reminders stop. Past doses stay in your history and trends."
+          confirm={{ label: 'Remove', onPress: remove }}
+          isBusy={removal.isPending}
+          error={removal.error}
+          onClose={() => setIsAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function MedicationEditor({ medication }: { medication?: Medication }): ReactNode {
+  const [id] = useState(() => medication?.id ?? randomUUID());
+  const saving = useSaveMedication(id);
+  const showToast = useShowToast();
+  const form = useForm({
+    resolver: zodResolver(medicationFieldsSchema),
+    defaultValues: medication ?? NEW_MEDICATION,
+  });
+  const frequency = useWatch({ control: form.control, name: 'frequency' });
+
+  async function save(fields: MedicationFields): Promise<void> {
+    await saving.mutateAsync(fields);
+    goBack();
+    showToast({ text: `Saved ${fields.name}` });
+  }
+
+  return (
+    <FormScreen
+      title={medication ? 'Edit medicine' : 'New medicine'}
+      form={form}
+      onSubmit={save}
+      accessory={medication && <RemoveButton medication={medication} />}
+    >
+      <OfflineNotice text="Changing a medicine needs a connection. Marking doses does not." />
+      <TextField name="name" label="Name" autoFocus={!medication} autoCorrect={false} />
+      <TextField
+        name="dose"
+        label="Dose"
+        placeholder="500 mg, 12 units, 1 tablet"
+        autoCapitalize="none"
+      />
+      <ChoiceField name="frequency" label="How often" options={FREQUENCY_LABELS} />
+      {frequency === 'weekdays' && (
+        <MultiChoiceField name="weekdays" label="Days" options={WEEKDAY_LABELS} />
+      )}
+      {frequency !== 'asNeeded' && (
+        <ClockTimesField
+          name="schedule"
+          label="Time"
+          hint={medication && 'A change applies from now on. Past doses stay as they were.'}
+          max={MAX_DOSES_A_DAY}
+        />
+      )}
+      {medication && (
+        <Card isList>
+          <SwitchField
+            name="active"
+            label="Active"
+            hint="Turn off to pause its doses and reminders."
+          />
+        </Card>
+      )}
+    </FormScreen>
+  );
+}

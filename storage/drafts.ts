@@ -1,0 +1,8 @@
+import { type Capture, captureSchema } from '@/core/drafts/capture';
+import type { ShelfSpec } from '@/storage/accountStorage';
+
+export const CAPTURES: ShelfSpec<Capture> = {
+  name: 'captures',
+  holds: 'unsent',
+  schema: captureSchema,
+};

@@ -1,0 +1,8 @@
+import { type Medication, medicationSchema } from '@/core/medicines/medication';
+import type { ShelfSpec } from '@/storage/accountStorage';
+
+export const MEDICATIONS: ShelfSpec<Medication> = {
+  name: 'medications',
+  holds: 'copies',
+  schema: medicationSchema,
+};
