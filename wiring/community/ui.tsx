@@ -1,26 +1,14 @@
 import type { ReactNode } from 'react';
 
+export { UnreadUpdates as TodayTop } from '@/components/community/notices';
+export { ActiveChallenges as TodayCards } from '@/components/challenges/ActiveChallenges';
+export { Badges as ProfileCards } from '@/components/challenges/Badges';
+export {
+  CommunityAdminRows as AdminRows,
+  CommunityProfileRow as ProfileRows,
+} from '@/components/community/rows';
+
 /** Wraps every signed-in screen: providers, and work that runs in the background. */
 export function AccountWrapper({ children }: { children: ReactNode }): ReactNode {
   return children;
-}
-/** On Today, above the figures. */
-export function TodayTop(): ReactNode {
-  return null;
-}
-/** On Today, below the figures. */
-export function TodayCards(): ReactNode {
-  return null;
-}
-/** On Profile, under the name. */
-export function ProfileCards(): ReactNode {
-  return null;
-}
-/** Rows of Profile's list. */
-export function ProfileRows(): ReactNode {
-  return null;
-}
-/** Rows of the Admin panel's list. */
-export function AdminRows(): ReactNode {
-  return null;
 }

@@ -1,0 +1,14 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useCaseFile } from '@/api/moderation';
+import { LoadedScreen } from '@/components/ui/LoadedScreen';
+import { CaseScreen } from '@/components/moderation/CaseScreen';
+
+export default function CaseRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <LoadedScreen title="Review" query={useCaseFile(id)}>
+      {(file) => <CaseScreen file={file} />}
+    </LoadedScreen>
+  );
+}

@@ -1,0 +1,7 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { type SanctionParams, SanctionTask } from '@/components/moderation/SanctionTask';
+
+export default function SanctionRoute(): ReactNode {
+  return <SanctionTask {...useLocalSearchParams<SanctionParams>()} />;
+}
