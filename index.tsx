@@ -10,6 +10,8 @@ import { signInWithBrowser } from '@/services/signIn';
 import { phoneZone } from '@/services/zone';
 import * as devices from '@/wiring/devices/phone';
 import * as logging from '@/wiring/logging/phone';
+import * as video from '@/wiring/video/phone';
+import * as trends from '@/wiring/trends/phone';
 
 const services: Services = {
   apiUrl: secureApiUrl(process.env.EXPO_PUBLIC_API_URL),
@@ -21,6 +23,8 @@ const services: Services = {
   DateTimeInput: SystemDateTimeInput,
   ...logging.services,
   ...devices.services,
+  ...video.services,
+  ...trends.services,
 };
 
 registerRootComponent(() => <Root services={services} />);

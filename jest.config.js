@@ -24,6 +24,9 @@ function project(platform, testMatch) {
       '<rootDir>/wiring/logging/mocks.ts',
       '<rootDir>/wiring/devices/mocks.ts',
       '<rootDir>/wiring/community/mocks.ts',
+      '<rootDir>/wiring/chat/mocks.ts',
+      '<rootDir>/wiring/video/mocks.ts',
+      '<rootDir>/wiring/trends/mocks.ts',
     ],
     setupFilesAfterEnv: ['<rootDir>/test/support/screenSetup.ts'],
     moduleNameMapper: {

@@ -5,10 +5,12 @@ import { ReplyCache } from '@/api/queryClient';
 import { useRequired } from '@/context/required';
 import { useServices } from '@/context/services';
 import { type OpenSession, useSession } from '@/context/session';
+import { io, type Socket } from 'socket.io-client';
 
 export interface Account extends OpenSession {
   /** Tied to this session's token for good, so a late request cannot go out as someone else. */
   http: AxiosInstance;
+  socket: Socket;
 }
 
 const AccountContext = createContext<Account | null>(null);
@@ -25,6 +27,12 @@ export function AccountProvider({
   const [account] = useState<Account>(() => ({
     ...session,
     http: createHttp(apiUrl, session.token),
+    socket: io(apiUrl, {
+      auth: { token: session.token },
+      transports: ['websocket'],
+      autoConnect: false,
+      forceNew: true,
+    }),
   }));
 
   // A layout effect, to be in place before the screens' first requests.

@@ -1,8 +1,8 @@
 import { type AxiosInstance, create, isAxiosError } from 'axios';
-import { z } from 'zod';
+import { type RefusalReply, refusalSchema } from '@/core/realtime/acknowledgement';
 import { StorageError } from '@/storage/shelf';
 
-const TIMEOUT_MS = 15_000;
+export const TIMEOUT_MS = 15_000;
 
 export function createHttp(apiUrl: string, token?: string): AxiosInstance {
   return create({
@@ -12,17 +12,22 @@ export function createHttp(apiUrl: string, token?: string): AxiosInstance {
   });
 }
 
-const refusalSchema = z.object({ code: z.string(), message: z.string() });
+/** A socket event that was refused or, with no refusal, not answered. */
+export class SocketError extends Error {
+  readonly refusal?: RefusalReply;
 
-export interface Refusal extends z.infer<typeof refusalSchema> {
-  status: number;
+  constructor(refusal?: RefusalReply) {
+    super(refusal?.message ?? 'The socket did not answer');
+    this.refusal = refusal;
+  }
 }
 
 /** The API's own answer to a failed request, as opposed to a proxy's or none at all. */
-export function refusalOf(error: unknown): Refusal | undefined {
+export function refusalOf(error: unknown): RefusalReply | undefined {
+  if (error instanceof SocketError) return error.refusal;
   if (!isAxiosError(error) || !error.response) return undefined;
-  const { data } = refusalSchema.safeParse(error.response.data);
-  return data && { ...data, status: error.response.status };
+  const { status, data } = error.response;
+  return refusalSchema.safeParse({ status, code: data?.code, message: data?.message }).data;
 }
 
 /** Whether sending the same request again could never help. */
@@ -35,7 +40,8 @@ export function messageOf(error: unknown): string {
   const refusal = refusalOf(error);
   if (refusal) return refusal.message;
   if (error instanceof StorageError) return error.message;
-  if (isAxiosError(error))
+  if (isAxiosError(error) || error instanceof SocketError) {
     return 'Evenkeel cannot be reached. Check your connection and try again.';
+  }
   return 'Something went wrong. Please try again.';
 }

@@ -9,7 +9,7 @@ import type { Provider, Session } from '@/core/accounts/session';
 import { type Profile, type User, userSchema } from '@/core/accounts/user';
 import { PROFILE } from '@/storage/accounts';
 
-/** Every read that depends on the member's plan has a key that starts with this one. */
+/** Every read that depends on the user's plan, role or coaches has a key that starts with this one. */
 export const ME_KEY = ['me'];
 
 export function useSignIn(): Write {
@@ -23,6 +23,20 @@ export function useSignIn(): Write {
       if (!idToken) return;
       const session = await http.post<Session>('/v1/auth/session', { idToken });
       await begin(session.data);
+    },
+  });
+}
+
+const SIGN_OUT_TIMEOUT_MS = 3000;
+
+export function useSignOut(): Write {
+  const { http } = useAccount();
+  const { end } = useSession();
+  return useMutation({
+    mutationFn: async () => {
+      // Offline, the phone still forgets the token, and the session expires unused.
+      await http.delete('/v1/auth/session', { timeout: SIGN_OUT_TIMEOUT_MS }).catch(() => {});
+      await end('copies');
     },
   });
 }

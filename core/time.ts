@@ -18,13 +18,14 @@ export function toInstant(moment: Moment): string {
   return new Date(moment).toISOString();
 }
 
+const ALREADY_UTC = /\.\d{3}Z$/;
 const SUPPORTED_YEAR = /^(19|2\d)\d\d-/;
 
 /** Any offset is accepted and rewritten in UTC, so that instants compare as text. */
 export const instantSchema = z.iso
   .datetime({ offset: true, abort: true, error: 'Give the time as in 2027-01-31T08:30:00Z.' })
   .regex(SUPPORTED_YEAR, { abort: true, error: 'That year is out of range.' })
-  .overwrite((text) => new Date(text).toJSON() ?? text);
+  .overwrite((text) => (ALREADY_UTC.test(text) ? text : (new Date(text).toJSON() ?? text)));
 
 export const daySchema = z.iso
   .date('Give the date as in 2027-01-31.')

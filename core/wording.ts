@@ -57,3 +57,8 @@ export function describeAge(moment: Moment, now: Date): string {
   const hours = Math.floor(age / HOUR_MS);
   return hours < 24 ? `${hours} h ago` : `${plural(Math.floor(hours / 24), 'day')} ago`;
 }
+
+/** `America/New_York` as "New York". */
+export function describeZone(zone: string): string {
+  return zone.slice(zone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+}

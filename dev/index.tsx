@@ -17,6 +17,8 @@ import { randomUUID } from 'expo-crypto';
 import { createFakeStore } from '@/dev/store/fakeStore';
 import { ledgerOfSignedInLogin } from '@/dev/store/ledger';
 import { StoreControl } from '@/dev/store/StoreControl';
+import * as video from '@/wiring/video/dev';
+import * as trends from '@/wiring/trends/dev';
 
 const now = (): Date => new Date();
 const secrets = isPreview ? plainSecrets : secureStore;
@@ -32,6 +34,8 @@ const services: Services = {
   DateTimeInput: isPreview ? BrowserDateTimeInput : SystemDateTimeInput,
   ...logging.services,
   ...devices.services,
+  ...video.services,
+  ...trends.services,
 };
 
 // In the preview the provider answers in a pop-up, which hands the result to its opener.

@@ -1,11 +1,13 @@
 import cors from '@fastify/cors';
-import { openDevDatabase } from '@/dev/database';
+import { databaseUrl, openDevDatabase } from '@/dev/database';
 import { devIdentity } from '@/dev/identity';
 import { startIdentityProvider } from '@/dev/identityProvider';
 import { seedOnce } from '@/dev/seed';
 import { buildServer } from '@/server/app';
 import { devServerParts } from '@/wiring/logging/server-parts';
 import { fakeVerifier } from '@/dev/store/proofs';
+import { JOBS } from '@/server/features';
+import { startJobs } from '@/server/jobs/worker';
 
 export const LOOPBACK = '127.0.0.1';
 
@@ -18,22 +20,22 @@ export async function startDevServer(host: string): Promise<string> {
   await seedOnce(db, now());
 
   const identity = devIdentity(await startIdentityProvider(host, 0));
-  const server = await buildServer(
-    {
-      db,
-      now,
-      identity,
-      contactEmail: 'help@evenkeel.example',
-      purchaseVerifier: fakeVerifier,
-      ...devServerParts(),
+  const services = {
+    db,
+    databaseUrl,
+    now,
+    identity,
+    contactEmail: 'help@evenkeel.example',
+    purchaseVerifier: fakeVerifier,
+    ...devServerParts(),
+  };
+  const server = await buildServer(services, {
+    fastify: { logger: { level: 'warn' } },
+    // The browser preview is served by Metro, from another origin.
+    prepare: async (api) => {
+      await api.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
     },
-    {
-      fastify: { logger: { level: 'warn' } },
-      // The browser preview is served by Metro, from another origin.
-      prepare: async (api) => {
-        await api.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
-      },
-    },
-  );
+  });
+  await startJobs(JOBS, services, server.log);
   return server.listen({ host, port });
 }

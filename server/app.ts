@@ -12,7 +12,8 @@ import type { Api } from '@/server/http/api';
 import { answerError } from '@/server/http/errors';
 import { guardRoutes } from '@/server/http/guard';
 import { notFound, Refusal } from '@/server/http/refusal';
-import { ROUTES } from '@/server/routes';
+import { ROUTES, SOCKET_FEATURES } from '@/server/features';
+import { attachRealtime } from '@/server/realtime/attach';
 import type { ServerServices } from '@/server/services';
 
 const BODY_LIMIT_BYTES = 256 * 1024;
@@ -42,6 +43,7 @@ export async function buildServer(
     throw notFound('address');
   });
 
+  attachRealtime(api, services, SOCKET_FEATURES);
   await options.prepare?.(api);
   await api.register(helmet);
   await api.register(rateLimit, {

@@ -6,6 +6,8 @@ import type { PurchaseVerifier } from '@/server/billing/verifier';
 /** What an entry point hands to the server. */
 export interface ServerServices extends ServerParts {
   db: Db;
+  /** Socket.IO and the job queue keep connections of their own. */
+  databaseUrl: string;
   now: () => Date;
   identity: IdentityProvider;
   /** Where members can write to whoever runs this server. */

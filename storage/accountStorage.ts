@@ -12,6 +12,7 @@ export interface ShelfSpec<Item extends Identified> {
 
 export interface AccountStorage {
   shelf<Item extends Identified>(spec: ShelfSpec<Item>): Shelf<Item>;
+  countUnsent(): Promise<number>;
   /** Clears the phone, and refuses any later write, such as that of a reply still on its way. */
   close(clear: 'copies' | 'everything'): Promise<void>;
 }
@@ -48,5 +49,5 @@ export async function openAccountStorage(userId: string): Promise<AccountStorage
     await Promise.all(keys.map((key) => AsyncStorage.removeItem(key)));
   }
 
-  return { shelf, close };
+  return { shelf, close, countUnsent: async () => (await keysUnder(`${root}unsent/`)).length };
 }

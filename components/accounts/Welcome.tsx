@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { sizes, space } from '@/constants/theme';
+import { sizes } from '@/constants/theme';
 
 export function Welcome(): ReactNode {
   const signIn = useSignIn();
@@ -27,8 +27,8 @@ export function Welcome(): ReactNode {
   );
   return (
     <Screen title="" leave="none" footer={footer}>
-      <Column isCentered style={{ paddingBottom: space.md }}>
-        <Logo size={sizes.emblem + space.lg} />
+      <Column isCentered>
+        <Logo size={sizes.emblem} />
         <Column gap="xs">
           <Text role="heading" variant="figure" isCentered>
             Evenkeel
@@ -41,14 +41,14 @@ export function Welcome(): ReactNode {
       <Card isList>
         <ListRow
           icon="flash-outline"
-          title="Log in two taps"
-          detail="Readings, meals and medicines, online or off"
+          title="Two taps a reading"
+          detail="Meals and medicines too, even offline"
         />
         <ListRow
           icon="stats-chart-outline"
           tone="blue"
           title="See what moves you"
-          detail="Trends that you can bring to your doctor"
+          detail="Trends to bring to your doctor"
         />
         <ListRow
           icon="people-outline"

@@ -1,6 +1,6 @@
 import { createContext, type ReactNode, use, useEffect } from 'react';
 import { BackHandler, View } from 'react-native';
-import { Row } from '@/components/ui/layout';
+import { Column, Row } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { radii, space } from '@/constants/theme';
@@ -43,13 +43,18 @@ export function StepScreen({ title, text, footer, onBack, children }: StepScreen
 
   return (
     <Screen
-      title={title}
+      title=""
       leave={onBack ? 'back' : 'none'}
       onLeave={onBack}
       accessory={dots}
       footer={footer}
     >
-      <Text tone="neutral">{text}</Text>
+      <Column gap="xs">
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        <Text tone="neutral">{text}</Text>
+      </Column>
       {children}
     </Screen>
   );

@@ -34,12 +34,12 @@ export function ToastView(): ReactNode {
       <Text fills style={styles.text}>
         {text}
       </Text>
-      {action && <Button label={action.label} onPress={act} variant="plain" isSmall />}
+      {action && <Button label={action.label} onPress={act} variant="soft" isSmall />}
     </Animated.View>
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, tones }) => ({
   toast: {
     position: 'absolute',
     left: space.md,
@@ -53,7 +53,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radii.lg,
     borderWidth: sizes.line,
     borderColor: colors.outline,
-    backgroundColor: colors.card,
+    backgroundColor: tones.neutral.soft,
     boxShadow: colors.shadow,
   },
   text: { paddingVertical: space.sm },

@@ -26,6 +26,13 @@ export const CONDITION_LABELS: Record<Condition, string> = {
   none: 'None of these',
 };
 
+export function describeConditions(conditions: Condition[]): string {
+  return conditions
+    .filter((condition) => condition !== 'none')
+    .map((condition) => CONDITION_LABELS[condition])
+    .join(', ');
+}
+
 export const goalSchema = z.enum(['bloodSugar', 'weightLoss', 'hormonalBalance', 'generalHealth']);
 export type Goal = z.infer<typeof goalSchema>;
 export const GOAL_LABELS: Record<Goal, string> = {

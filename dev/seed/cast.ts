@@ -115,5 +115,6 @@ export async function createCast(db: Db, now: Date): Promise<Cast> {
   for (const member of [cast.maya, cast.george, cast.priya])
     await assignCoach(db, member.id, cast.doctor.id, joined);
   await assignCoach(db, cast.maya.id, cast.nutritionist.id, joined);
+  await db.updateTable('assignments').set({ isNew: false }).execute();
   return cast;
 }

@@ -5,6 +5,8 @@ import * as community from '@/wiring/community/seed';
 import * as devices from '@/wiring/devices/seed';
 import * as logging from '@/wiring/logging/seed';
 import { seedPrograms } from '@/dev/seed/programs';
+import * as video from '@/wiring/video/seed';
+import * as chat from '@/wiring/chat/seed';
 
 /** Fills an empty database with demo data, and leaves any other alone. */
 export async function seedOnce(db: Db, now: Date): Promise<void> {
@@ -17,4 +19,6 @@ export async function seedOnce(db: Db, now: Date): Promise<void> {
   await logging.seed(db, cast, now);
   await devices.seed(db, cast, now);
   await community.seed(db, cast, now);
+  await chat.seed(db, cast, now);
+  await video.seed(db, cast, now);
 }

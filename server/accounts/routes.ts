@@ -10,6 +10,7 @@ import type { ServerServices } from '@/server/services';
 import { listedPersonSchema } from '@/core/accounts/directory';
 import { freeText } from '@/core/text';
 import { searchPeople } from '@/server/accounts/directory';
+import { sessionRoom } from '@/server/realtime/rooms';
 
 export function accountRoutes(api: Api, { db, now, identity }: ServerServices): void {
   api.get('/v1/auth/provider', {
@@ -40,7 +41,9 @@ export function accountRoutes(api: Api, { db, now, identity }: ServerServices): 
   api.delete('/v1/auth/session', {
     schema: { summary: 'Sign out', response: { 200: doneSchema } },
     handler: async (request) => {
-      await endSession(db, bearerToken(request));
+      const token = bearerToken(request);
+      await endSession(db, token);
+      api.io.in(sessionRoom(token)).disconnectSockets(true);
       return {};
     },
   });

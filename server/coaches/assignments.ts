@@ -1,5 +1,8 @@
 import { sql } from 'kysely';
 import type { Db } from '@/server/database/connect';
+import type { MyCoach } from '@/core/coaches/coach';
+import type { Person } from '@/core/accounts/user';
+import { notFound } from '@/server/http/refusal';
 
 export async function hasCoach(db: Db, memberId: string): Promise<boolean> {
   const assignment = await db
@@ -37,4 +40,39 @@ export async function assignFirstCoach(db: Db, memberId: string, now: Date): Pro
     .limit(1)
     .executeTakeFirst();
   if (coach) await assignCoach(db, memberId, coach.userId, now);
+}
+
+export async function endAssignment(db: Db, memberId: string, coachId: string): Promise<void> {
+  await db
+    .deleteFrom('assignments')
+    .where('memberId', '=', memberId)
+    .where('coachId', '=', coachId)
+    .returning('coachId')
+    .executeTakeFirstOrThrow(() => notFound('coach'));
+}
+
+export function listCoachesOf(db: Db, memberId: string): Promise<MyCoach[]> {
+  return db
+    .selectFrom('assignments')
+    .innerJoin('users', 'users.id', 'coachId')
+    .leftJoin('coachProfiles', 'userId', 'coachId')
+    .select(['id', 'name', 'specialty', 'bio', 'isNew'])
+    .where('memberId', '=', memberId)
+    .orderBy('name')
+    .execute();
+}
+
+const MAX_LISTED_WAITING = 50;
+
+/** The oldest accounts first. */
+export function listWaitingMembers(db: Db): Promise<Pick<Person, 'id' | 'name'>[]> {
+  return db
+    .selectFrom('users')
+    .leftJoin('assignments', 'memberId', 'users.id')
+    .select(['id', 'name'])
+    .where('sharesLogs', '=', true)
+    .where('coachId', 'is', null)
+    .orderBy('createdAt')
+    .limit(MAX_LISTED_WAITING)
+    .execute();
 }

@@ -1,9 +1,20 @@
-import { sql } from 'kysely';
-import type { CoachedMember } from '@/core/coaches/coach';
+import { type RawBuilder, sql } from 'kysely';
+import { type CoachedMember, MAX_LISTED_FLAGS, type MemberDetail } from '@/core/coaches/member';
 import { LOW_BELOW_MGDL, VERY_LOW_BELOW_MGDL } from '@/core/glucose/ranges';
+import type { UserRow } from '@/server/accounts/tables';
+import { planOf } from '@/server/billing/plan';
 import type { Db } from '@/server/database/connect';
 
-/** Most urgent first: an open flag below 54, then below 70, then above 250, then the rest. */
+/** Sorts a flag below 54 first, then below 70, then above 250, then no flag. */
+function urgencyOf(column: string): RawBuilder<number> {
+  const mgdl = sql.ref(column);
+  return sql`
+    case when ${mgdl} < ${VERY_LOW_BELOW_MGDL} then 1
+         when ${mgdl} < ${LOW_BELOW_MGDL} then 2
+         when ${mgdl} is not null then 3
+         else 4 end`;
+}
+
 export async function listCoachedMembers(db: Db, coachId: string): Promise<CoachedMember[]> {
   const { rows } = await sql<CoachedMember>`
     select users.id, users.name, latest.value as last_glucose, latest.taken_at as last_glucose_at,
@@ -21,12 +32,35 @@ export async function listCoachedMembers(db: Db, coachId: string): Promise<Coach
       where user_id = users.id and seen_at is null
     ) as open
     where assignments.coach_id = ${coachId}
-    order by
-      case when open.lowest < ${VERY_LOW_BELOW_MGDL} then 1
-           when open.lowest < ${LOW_BELOW_MGDL} then 2
-           when open.count > 0 then 3
-           else 4 end,
-      users.name, users.id
+    order by ${urgencyOf('open.lowest')}, users.name, users.id
   `.execute(db);
   return rows;
+}
+
+export async function describeMember(db: Db, member: UserRow, now: Date): Promise<MemberDetail> {
+  const flags = await db
+    .selectFrom('flags')
+    .select(['id', 'mgdl', 'firstAt', 'lastAt'])
+    .where('userId', '=', member.id)
+    .where('seenAt', 'is', null)
+    .orderBy(urgencyOf('mgdl'))
+    .orderBy('lastAt', 'desc')
+    .limit(MAX_LISTED_FLAGS)
+    .execute();
+  return { ...member, flags, plan: await planOf(db, member.id, now) };
+}
+
+/** By id, so that a flag raised while the coach was reading stays open. */
+export async function markFlagsSeen(
+  db: Db,
+  memberId: string,
+  flagIds: string[],
+  now: Date,
+): Promise<void> {
+  await db
+    .updateTable('flags')
+    .set({ seenAt: now.toISOString() })
+    .where('userId', '=', memberId)
+    .where('id', 'in', flagIds)
+    .execute();
 }

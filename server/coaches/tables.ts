@@ -1,12 +1,7 @@
-import type { Specialty } from '@/core/coaches/coach';
+import type { Generated } from 'kysely';
+import type { Application, Approval } from '@/core/coaches/coach';
 
 export interface CoachTables {
-  coachProfiles: {
-    userId: string;
-    specialty: Specialty;
-    bio: string;
-    approval: 'waiting' | 'approved' | 'declined';
-    appliedAt: string;
-  };
-  assignments: { memberId: string; coachId: string; assignedAt: string };
+  coachProfiles: Application & { userId: string; approval: Approval; appliedAt: string };
+  assignments: { memberId: string; coachId: string; assignedAt: string; isNew: Generated<boolean> };
 }

@@ -7,6 +7,8 @@ import type { Tables as Devices } from '@/wiring/devices/server-types';
 import type { Tables as Logging } from '@/wiring/logging/server-types';
 import type { BillingTables } from '@/server/billing/tables';
 import type { ProgramTables } from '@/server/programs/tables';
+import type { Tables as Chat } from '@/wiring/chat/server-types';
+import type { Tables as Video } from '@/wiring/video/server-types';
 
 export interface Tables
   extends
@@ -18,4 +20,6 @@ export interface Tables
     ProgramTables,
     Logging,
     Devices,
-    Community {}
+    Community,
+    Chat,
+    Video {}

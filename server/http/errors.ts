@@ -33,7 +33,20 @@ function refusalFor(error: FastifyError, request: FastifyRequest): Refusal {
   }
   if (status < 500)
     return new Refusal(status, 'unreadable', `The request could not be read. ${error.message}`);
-  if (DATABASE_DOWN_CODE.test(error.code) || DATABASE_DOWN_MESSAGE.test(error.message)) {
+  return refusalForFault(error);
+}
+
+function isDatabaseDown(error: Error): boolean {
+  return (
+    ('code' in error && DATABASE_DOWN_CODE.test(String(error.code))) ||
+    DATABASE_DOWN_MESSAGE.test(error.message)
+  );
+}
+
+/** What to tell a person about anything that a route or a socket event threw. */
+export function refusalForFault(error: unknown): Refusal {
+  if (error instanceof Refusal) return error;
+  if (error instanceof Error && isDatabaseDown(error)) {
     return new Refusal(503, 'unavailable', 'Evenkeel is briefly unavailable. Please try again.');
   }
   return new Refusal(500, 'server_error', 'Something went wrong on our side. Please try again.');

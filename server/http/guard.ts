@@ -3,7 +3,7 @@ import type { Role } from '@/core/accounts/user';
 import { userOfSession } from '@/server/accounts/sessions';
 import type { UserRow } from '@/server/accounts/tables';
 import type { Api } from '@/server/http/api';
-import { Refusal } from '@/server/http/refusal';
+import { Refusal, signedOut } from '@/server/http/refusal';
 import type { ServerServices } from '@/server/services';
 
 declare module 'fastify' {
@@ -37,7 +37,7 @@ export function guardRoutes(api: Api, { db, now }: ServerServices): void {
   api.addHook('onRequest', async function admit({ user, routeOptions }) {
     const { isPublic, roles } = routeOptions.config;
     if (isPublic) return;
-    if (!user) throw new Refusal(401, 'signed_out', 'Please sign in again.');
+    if (!user) throw signedOut();
     if (roles && !roles.includes(user.role))
       throw new Refusal(403, 'forbidden', 'Your account is not allowed to do that.');
   });

@@ -14,3 +14,7 @@ export class Refusal extends Error {
 export function notFound(thing: string): Refusal {
   return new Refusal(404, 'not_found', `That ${thing} was not found.`);
 }
+
+export function signedOut(): Refusal {
+  return new Refusal(401, 'signed_out', 'Please sign in again.');
+}

@@ -13,6 +13,8 @@ import { setRadio } from '@/test/support/radio';
 import * as devices from '@/wiring/devices/test';
 import * as logging from '@/wiring/logging/test';
 import { createTestStore } from '@/test/support/billing';
+import * as video from '@/wiring/video/test';
+import * as trends from '@/wiring/trends/test';
 
 function TypedDateTimeInput({ label, value, onChange }) {
   return <TextInput aria-label={label} value={value} onChangeText={onChange} />;
@@ -80,6 +82,8 @@ export function setUpPhone(server) {
       DateTimeInput: TypedDateTimeInput,
       ...logging.testServices(),
       ...devices.testServices(),
+      ...video.testServices(),
+      ...trends.testServices(),
     };
   });
 

@@ -17,6 +17,7 @@ const trustingIdentity = {
 export function testServices(database, overrides = {}) {
   return {
     db: database.db,
+    databaseUrl: database.url,
     now: clock.now,
     identity: trustingIdentity,
     contactEmail: 'help@evenkeel.example',

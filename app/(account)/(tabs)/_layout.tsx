@@ -3,12 +3,15 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useMe } from '@/api/me';
 import { TabBar } from '@/components/navigation/TabBar';
+import * as chat from '@/wiring/chat/ui';
 
 export default function TabsLayout(): ReactNode {
+  const unread = chat.useUnreadCount();
   if (!useMe().onboarded) return <Redirect href="/onboarding" />;
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="index" />
+      <Tabs.Screen name="coach" options={{ tabBarBadge: unread }} />
     </Tabs>
   );
 }

@@ -12,6 +12,10 @@ import * as community from '@/wiring/community/ui';
 import * as devices from '@/wiring/devices/ui';
 import * as logging from '@/wiring/logging/ui';
 import { TodaysTasks } from '@/components/programs/TodaysTasks';
+import { NewCoachNotices } from '@/components/coaches/NewCoachNotices';
+import * as chat from '@/wiring/chat/ui';
+import * as video from '@/wiring/video/ui';
+import { ZoneOffer } from '@/components/settings/ZoneOffer';
 
 export default function TodayRoute(): ReactNode {
   const today = useLocalDay(useMe().timezone);
@@ -31,7 +35,11 @@ export default function TodayRoute(): ReactNode {
       <devices.TodayTop />
       <logging.TodayTop />
       <community.TodayTop />
+      <video.TodayTop />
+      <NewCoachNotices />
+      <ZoneOffer />
       <Figures today={today} />
+      <chat.TodayNudge />
       <logging.TodayCards />
       <TodaysTasks />
       <devices.TodayCards />

@@ -1,41 +1,66 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useMe } from '@/api/me';
+import { PlanCard } from '@/components/billing/PlanCard';
 import { TabScreen } from '@/components/navigation/TabScreen';
-import { Avatar } from '@/components/ui/Avatar';
+import { IdentityCard } from '@/components/settings/IdentityCard';
+import { SignOutRow } from '@/components/settings/SignOutRow';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { useSession } from '@/context/session';
 import * as community from '@/wiring/community/ui';
 import * as devices from '@/wiring/devices/ui';
 import * as logging from '@/wiring/logging/ui';
-import { PlanCard } from '@/components/billing/PlanCard';
+
+const open = (path: string) => (): void => router.push(path);
 
 export default function ProfileRoute(): ReactNode {
-  const me = useMe();
-  const { end } = useSession();
+  const { role } = useMe();
   return (
     <TabScreen title="Profile">
-      <Card isList>
-        <ListRow title={me.name} leading={<Avatar name={me.name} />} />
-      </Card>
-      <PlanCard onPress={() => router.push('/subscription')} />
+      <IdentityCard />
+      {role === 'admin' && (
+        <Card isList>
+          <ListRow icon="shield-checkmark-outline" title="Admin panel" onPress={open('/admin')} />
+        </Card>
+      )}
+      <PlanCard onPress={open('/subscription')} />
       <logging.ReminderBanner />
-      <logging.ProfileCards />
-      <devices.ProfileCards />
       <community.ProfileCards />
-      <Card isList>
+      <Card title="Health" isList>
         <logging.ProfileRows />
         <devices.ProfileRows />
+        <ListRow icon="map-outline" tone="teal" title="Programs" onPress={open('/programs')} />
+      </Card>
+      <Card title="Settings" isList>
+        <ListRow
+          icon="globe-outline"
+          tone="blue"
+          title="Units and time zone"
+          onPress={open('/settings/units')}
+        />
+        <ListRow
+          icon="color-palette-outline"
+          tone="purple"
+          title="Appearance"
+          onPress={open('/settings/appearance')}
+        />
+        <ListRow
+          icon="lock-closed-outline"
+          tone="green"
+          title="Privacy"
+          detail="Coaches, the AI and location"
+          onPress={open('/settings/privacy')}
+        />
         <community.ProfileRows />
-        {me.role === 'admin' && (
-          <ListRow
-            icon="shield-checkmark-outline"
-            title="Admin panel"
-            onPress={() => router.push('/admin')}
-          />
-        )}
-        <ListRow icon="log-out-outline" title="Sign out" onPress={() => end('copies')} />
+      </Card>
+      <Card title="Account" isList>
+        <ListRow
+          icon="school-outline"
+          tone="neutral"
+          title={role === 'coach' ? 'Coach profile' : 'Apply to coach'}
+          onPress={open('/settings/coaching/edit')}
+        />
+        <SignOutRow />
       </Card>
     </TabScreen>
   );

@@ -4,7 +4,7 @@ import { useMe } from '@/api/me';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import * as community from '@/wiring/community/ui';
-import * as logging from '@/wiring/logging/ui';
+import * as chat from '@/wiring/chat/ui';
 import { ListRow } from '@/components/ui/ListRow';
 
 export default function AdminRoute(): ReactNode {
@@ -13,7 +13,21 @@ export default function AdminRoute(): ReactNode {
     <Screen title="Admin panel">
       <Card isList>
         <community.AdminRows />
-        <logging.AdminRows />
+        <chat.AdminRows />
+        <ListRow
+          icon="medkit-outline"
+          tone="blue"
+          title="Coaches"
+          detail="Approve applications"
+          onPress={() => router.push('/admin/coaches')}
+        />
+        <ListRow
+          icon="git-compare-outline"
+          tone="purple"
+          title="Assignments"
+          detail="Give members a coach"
+          onPress={() => router.push('/admin/assignments')}
+        />
         <ListRow
           icon="map-outline"
           tone="teal"

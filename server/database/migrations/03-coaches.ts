@@ -11,6 +11,7 @@ export const coaches = `
     member_id uuid not null references users on delete cascade,
     coach_id uuid not null references users on delete cascade,
     assigned_at timestamptz not null,
+    is_new boolean not null default true,
     primary key (member_id, coach_id),
     check (member_id <> coach_id)
   );

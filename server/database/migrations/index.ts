@@ -6,6 +6,10 @@ import * as devices from '@/wiring/devices/server';
 import * as logging from '@/wiring/logging/server';
 import { billing } from '@/server/database/migrations/11-billing';
 import { programs } from '@/server/database/migrations/12-programs';
+import { realtime } from '@/server/database/migrations/13-realtime';
+import * as chat from '@/wiring/chat/server';
+import * as video from '@/wiring/video/server';
+import * as trends from '@/wiring/trends/server';
 
 /** Run in the order of their names. Once released, a migration is never edited: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -17,4 +21,8 @@ export const MIGRATIONS: Record<string, string> = {
   ...community.migrations,
   '11-billing': billing,
   '12-programs': programs,
+  '13-realtime': realtime,
+  ...chat.migrations,
+  ...video.migrations,
+  ...trends.migrations,
 };

@@ -1,5 +1,4 @@
 import { accountRoutes } from '@/server/accounts/routes';
-import { coachRoutes } from '@/server/coaches/routes';
 import { entryRoutes } from '@/server/entries/routes';
 import type { Api } from '@/server/http/api';
 import { statusRoutes } from '@/server/http/status';
@@ -12,6 +11,15 @@ import * as logging from '@/wiring/logging/server';
 import { billingRoutes } from '@/server/billing/routes';
 import { programRoutes } from '@/server/programs/routes';
 import { enrollmentRoutes } from '@/server/programs/enrollmentRoutes';
+import { coachedMemberRoutes } from '@/server/coaches/memberRoutes';
+import { applicationRoutes } from '@/server/coaches/applicationRoutes';
+import { assignmentRoutes } from '@/server/coaches/assignmentRoutes';
+import type { Job } from '@/server/jobs/job';
+import { purgeJob } from '@/server/privacy/purge';
+import type { SocketFeature } from '@/server/realtime/events';
+import * as chat from '@/wiring/chat/server';
+import * as video from '@/wiring/video/server';
+import * as trends from '@/wiring/trends/server';
 
 export const ROUTES: ((api: Api, services: ServerServices) => void)[] = [
   statusRoutes,
@@ -19,11 +27,20 @@ export const ROUTES: ((api: Api, services: ServerServices) => void)[] = [
   entryRoutes,
   todayRoutes,
   trendRoutes,
-  coachRoutes,
+  coachedMemberRoutes,
+  applicationRoutes,
+  assignmentRoutes,
   billingRoutes,
   programRoutes,
   enrollmentRoutes,
   ...logging.routes,
   ...devices.routes,
   ...community.routes,
+  ...chat.routes,
+  ...video.routes,
+  ...trends.routes,
 ];
+
+export const SOCKET_FEATURES: SocketFeature[] = [...chat.sockets, ...video.sockets];
+
+export const JOBS: Job[] = [purgeJob, ...chat.jobs, ...video.jobs];

@@ -1,0 +1,54 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { MemberSummary } from '@/components/coaches/MemberSummary';
+import { OpenFlags } from '@/components/coaches/OpenFlags';
+import { WithMember } from '@/components/coaches/WithPerson';
+import { InviteSheet } from '@/components/programs/InviteSheet';
+import { Trends } from '@/components/trends/Trends';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/layout';
+import { Screen } from '@/components/ui/Screen';
+
+export default function MemberRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const [isInviting, setIsInviting] = useState(false);
+  return (
+    <WithMember id={id}>
+      {(member) => (
+        <Screen
+          title={member.name}
+          footer={
+            <Button
+              label="Message"
+              icon="chatbubble-outline"
+              onPress={() => router.push(`/chat/${id}`)}
+            />
+          }
+        >
+          <MemberSummary member={member} />
+          <Row>
+            <Button
+              label="History"
+              icon="list-outline"
+              variant="soft"
+              isSmall
+              fills
+              onPress={() => router.push(`/members/${id}/history`)}
+            />
+            <Button
+              label="Programs"
+              icon="map-outline"
+              variant="soft"
+              isSmall
+              fills
+              onPress={() => setIsInviting(true)}
+            />
+          </Row>
+          <OpenFlags member={member} />
+          <Trends person={member} />
+          {isInviting && <InviteSheet member={member} onClose={() => setIsInviting(false)} />}
+        </Screen>
+      )}
+    </WithMember>
+  );
+}

@@ -1,0 +1,66 @@
+import { type ReactNode, useState } from 'react';
+import { useCoachedMembers } from '@/api/coaches';
+import { useMe } from '@/api/me';
+import { MemberRow } from '@/components/coaches/MemberRow';
+import { TabScreen } from '@/components/navigation/TabScreen';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Input } from '@/components/ui/Input';
+import { Loaded } from '@/components/ui/Loaded';
+import { OfflineNotice } from '@/components/ui/Notice';
+import { Segments } from '@/components/ui/Segments';
+import { Text } from '@/components/ui/Text';
+import { useNow } from '@/context/clock';
+import * as chat from '@/wiring/chat/ui';
+import * as video from '@/wiring/video/ui';
+
+const VIEWS = { members: 'Members', chats: 'Chats', calendar: 'Calendar' };
+const SEARCH_FROM_MEMBERS = 10;
+
+export function CoachMode(): ReactNode {
+  const { glucoseUnit } = useMe();
+  const now = useNow();
+  const [view, setView] = useState<keyof typeof VIEWS>('members');
+  const [search, setSearch] = useState('');
+  const coached = useCoachedMembers();
+  const rows = coached.data?.members
+    .filter(({ name }) => name.toLowerCase().includes(search.trim().toLowerCase()))
+    .map((member) => <MemberRow key={member.id} member={member} unit={glucoseUnit} now={now} />);
+
+  return (
+    <TabScreen title="Coach mode" rows={view === 'members' ? rows : []}>
+      <Segments options={VIEWS} value={view} onChange={setView} />
+      {view === 'chats' && <chat.CoachChats />}
+      {view === 'calendar' && <video.CoachCalendar />}
+      {view === 'members' && (
+        <Loaded query={coached}>
+          {({ members }) =>
+            members.length === 0 ? (
+              <EmptyState
+                icon="people-outline"
+                title="No members yet"
+                text="Members appear here once they are assigned to you and share their logs."
+              />
+            ) : (
+              <>
+                <OfflineNotice text="New flags will not show until you reconnect." />
+                {members.length >= SEARCH_FROM_MEMBERS && (
+                  <Input
+                    label="Find a member"
+                    value={search}
+                    onChangeText={setSearch}
+                    inputMode="search"
+                  />
+                )}
+                <Text variant="small" tone="neutral">
+                  {rows?.length === 0
+                    ? 'None of your members has that name.'
+                    : 'Most urgent first. New flags and messages show only while Evenkeel is open.'}
+                </Text>
+              </>
+            )
+          }
+        </Loaded>
+      )}
+    </TabScreen>
+  );
+}

@@ -1,0 +1,96 @@
+import { sql } from 'kysely';
+import type { Application, Approval, RosterCoach } from '@/core/coaches/coach';
+import type { Db } from '@/server/database/connect';
+import { notFound, Refusal } from '@/server/http/refusal';
+
+export async function findApplication(
+  db: Db,
+  userId: string,
+): Promise<(Application & { approval: Approval }) | null> {
+  return (
+    (await db
+      .selectFrom('coachProfiles')
+      .select(['specialty', 'bio', 'approval'])
+      .where('userId', '=', userId)
+      .executeTakeFirst()) ?? null
+  );
+}
+
+/** An approved coach may reword the bio, but not claim a specialty that nobody has checked. */
+export async function applyToCoach(
+  db: Db,
+  userId: string,
+  application: Application,
+  now: Date,
+): Promise<void> {
+  const earlier = await findApplication(db, userId);
+  if (earlier?.approval === 'approved') {
+    if (earlier.specialty !== application.specialty)
+      throw new Refusal(409, 'approved', 'An approved specialty cannot be changed.');
+    await db
+      .updateTable('coachProfiles')
+      .set({ bio: application.bio })
+      .where('userId', '=', userId)
+      .execute();
+    return;
+  }
+  const profile = { ...application, approval: 'waiting' as const, appliedAt: now.toISOString() };
+  await db
+    .insertInto('coachProfiles')
+    .values({ ...profile, userId })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet(profile))
+    .execute();
+}
+
+/** Applicants, coaches and admins, with the longest wait first. */
+export function listRoster(db: Db): Promise<RosterCoach[]> {
+  return db
+    .selectFrom('users')
+    .leftJoin('coachProfiles', 'userId', 'users.id')
+    .select(['id', 'name', 'specialty', 'bio', 'approval'])
+    .select(sql<boolean>`role <> 'member'`.as('canCoach'))
+    .select(
+      sql<number>`(select count(*) from assignments where coach_id = users.id)`.as('memberCount'),
+    )
+    .where((where) => where('role', '<>', 'member').or('approval', '=', 'waiting'))
+    .orderBy('appliedAt')
+    .execute();
+}
+
+/** Takes away coach mode, and with it every assignment. Their members wait for another coach. */
+export async function retireCoach(trx: Db, coachId: string): Promise<void> {
+  await trx
+    .updateTable('coachProfiles')
+    .set({ approval: 'declined' })
+    .where('userId', '=', coachId)
+    .execute();
+  await trx
+    .updateTable('users')
+    .set({ role: 'member' })
+    .where('id', '=', coachId)
+    .where('role', '=', 'coach')
+    .execute();
+  await trx.deleteFrom('assignments').where('coachId', '=', coachId).execute();
+}
+
+export async function decideApplication(
+  db: Db,
+  userId: string,
+  isApproved: boolean,
+): Promise<void> {
+  await db.transaction().execute(async (trx) => {
+    if (!(await findApplication(trx, userId))) throw notFound('application');
+    if (!isApproved) return retireCoach(trx, userId);
+    await trx
+      .updateTable('coachProfiles')
+      .set({ approval: 'approved' })
+      .where('userId', '=', userId)
+      .execute();
+    await trx
+      .updateTable('users')
+      .set({ role: 'coach' })
+      .where('id', '=', userId)
+      .where('role', '=', 'member')
+      .execute();
+  });
+}

@@ -1,0 +1,25 @@
+import { io } from 'socket.io-client';
+
+const opened = [];
+
+afterEach(() => {
+  for (const socket of opened.splice(0)) socket.disconnect();
+});
+
+export const nextEvent = (socket, event) => new Promise((resolve) => socket.once(event, resolve));
+
+/** Connects as a person. `socket.heard` lists every `[event, payload]` that has arrived. */
+export function openSocket({ url }, { token }) {
+  const socket = io(url, {
+    auth: { token },
+    transports: ['websocket'],
+    forceNew: true,
+    reconnection: false,
+  });
+  opened.push(socket);
+  socket.heard = [];
+  socket.onAny((event, payload) => socket.heard.push([event, payload]));
+  return new Promise((resolve, reject) =>
+    socket.once('connect', () => resolve(socket)).once('connect_error', reject),
+  );
+}

@@ -1,0 +1,2 @@
+// jest.mock calls for native modules.
+export {};

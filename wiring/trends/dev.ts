@@ -1,0 +1,3 @@
+import type { Services } from '@/wiring/trends/services';
+
+export const services: Services = {};

@@ -1,0 +1,3 @@
+import type { Services } from '@/wiring/video/services';
+
+export const services: Services = {};
