@@ -11,6 +11,7 @@ import { useServices } from '@/context/services';
 import type { Entitlement } from '@/core/billing/entitlement';
 import type { Billing, StorePlan } from '@/services/billing';
 import { UNREPORTED_PROOFS } from '@/storage/billing';
+import { refreshReads } from '@/api/refresh';
 
 export function useEntitlement(): UseQueryResult<Entitlement> {
   return useRead(ME_KEY, '/v1/billing');
@@ -26,7 +27,7 @@ function useReportProofs(): (proofs: string[]) => Promise<Entitlement> {
   return useCallback(
     async (proofs) => {
       const { data } = await http.post<Entitlement>('/v1/billing/sync', { proofs });
-      await queryClient.invalidateQueries({ queryKey: ME_KEY });
+      await refreshReads(queryClient, ME_KEY);
       return data;
     },
     [http, queryClient],

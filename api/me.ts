@@ -8,6 +8,7 @@ import { useSession } from '@/context/session';
 import type { Provider, Session } from '@/core/accounts/session';
 import { type Profile, type User, userSchema } from '@/core/accounts/user';
 import { PROFILE } from '@/storage/accounts';
+import { refreshReads } from '@/api/refresh';
 
 /** Every read that depends on the user's plan, role or coaches has a key that starts with this one. */
 export const ME_KEY = ['me'];
@@ -70,7 +71,7 @@ export function useUpdateProfile(): Write<Partial<Profile>> {
       await profile.put(me);
       queryClient.setQueryData(ME_KEY, me);
       // Unit, zone and conditions shape most other replies.
-      void queryClient.invalidateQueries();
+      void refreshReads(queryClient, []);
     },
   });
 }

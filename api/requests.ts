@@ -11,6 +11,7 @@ import {
 } from '@tanstack/react-query';
 import type { AxiosInstance, AxiosResponse } from 'axios';
 import { useAccount } from '@/api/account';
+import { refreshReads } from '@/api/refresh';
 
 type ReadOptions<Reply> = Omit<UseQueryOptions<Reply>, 'queryKey' | 'queryFn'> & {
   params?: object;
@@ -63,7 +64,7 @@ export function useWrite<Input = void, Reply = unknown>(
   const { http } = useAccount();
   const queryClient = useQueryClient();
   const refresh = (): Promise<unknown> =>
-    Promise.all(refreshes.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+    Promise.all(refreshes.map((queryKey) => refreshReads(queryClient, queryKey)));
   return useMutation({
     mutationFn: async (input: Input) => (await send(http, input)).data,
     onSuccess: refresh,

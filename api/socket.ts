@@ -5,6 +5,7 @@ import { useAccount } from '@/api/account';
 import { SocketError, TIMEOUT_MS } from '@/api/http';
 import { ME_KEY } from '@/api/me';
 import type { Acknowledgement } from '@/core/realtime/acknowledgement';
+import { refreshReads } from '@/api/refresh';
 
 const RETRY_REFUSED_MS = 5000;
 
@@ -13,14 +14,14 @@ export function useSocketConnection(): void {
   const { socket } = useAccount();
   const queryClient = useQueryClient();
 
-  useSocketEvent('changed', (key: string) => queryClient.invalidateQueries({ queryKey: [key] }));
+  useSocketEvent('changed', (key: string) => refreshReads(queryClient, [key]));
 
   useEffect(() => {
     // Socket.IO retries a lost connection by itself, but not one that the server refused or ended.
     const timer = setInterval(() => {
       if (socket.active) return;
       // If the session is over, this read gets the 401 that signs out.
-      void queryClient.invalidateQueries({ queryKey: ME_KEY, exact: true });
+      void refreshReads(queryClient, ME_KEY);
       socket.connect();
     }, RETRY_REFUSED_MS);
 

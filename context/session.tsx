@@ -7,6 +7,7 @@ import type { Secrets } from '@/services/secrets';
 import { PROFILE } from '@/storage/accounts';
 import { type AccountStorage, openAccountStorage } from '@/storage/accountStorage';
 import { parseStored } from '@/storage/json';
+import { cancelAllReminders } from '@/context/reminders';
 
 const SESSION_KEY = 'session';
 const keptSessionSchema = z.object({ token: z.string(), userId: z.string() });
@@ -39,7 +40,7 @@ async function restoreSession(secrets: Secrets): Promise<OpenSession | null> {
 }
 
 export function SessionProvider({ children }: { children: ReactNode }): ReactNode {
-  const { secrets } = useServices();
+  const { secrets, push, mediaFolderOf } = useServices();
   const [session, setSession] = useState<OpenSession | null>();
 
   useEffect(() => {
@@ -58,13 +59,17 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactNod
 
   const end = useCallback<SessionValue['end']>(
     async (clear) => {
-      try {
-        await Promise.all([secrets.remove(SESSION_KEY), session?.storage.close(clear)]);
-      } finally {
-        setSession(null);
-      }
+      if (!session) return;
+      // One step that fails must not keep the others from clearing the phone.
+      await Promise.allSettled([
+        secrets.remove(SESSION_KEY),
+        session.storage.close(clear),
+        clear === 'everything' && mediaFolderOf(session.user.id).removeAll(),
+      ]);
+      setSession(null);
+      await cancelAllReminders(push);
     },
-    [secrets, session],
+    [secrets, push, mediaFolderOf, session],
   );
 
   const value = useMemo(

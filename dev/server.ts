@@ -30,7 +30,7 @@ export async function startDevServer(host: string): Promise<string> {
     ...devServerParts(),
   };
   const server = await buildServer(services, {
-    fastify: { logger: { level: 'warn' } },
+    logger: { level: 'warn' },
     // The browser preview is served by Metro, from another origin.
     prepare: async (api) => {
       await api.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });

@@ -15,12 +15,15 @@ import { notFound, Refusal } from '@/server/http/refusal';
 import { ROUTES, SOCKET_FEATURES } from '@/server/features';
 import { attachRealtime } from '@/server/realtime/attach';
 import type { ServerServices } from '@/server/services';
+import { MINUTE_MS } from '@/core/time';
 
 const BODY_LIMIT_BYTES = 256 * 1024;
+const SLOWEST_UPLOAD_MS = 10 * MINUTE_MS;
 const REQUESTS_PER_MINUTE = 6000;
 
 export interface ServerOptions {
   fastify?: FastifyServerOptions;
+  logger?: FastifyServerOptions['logger'];
   requestsPerMinute?: number;
   /** Runs before any route is added. */
   prepare?: (api: Api) => Promise<void>;
@@ -34,6 +37,8 @@ export async function buildServer(
   const api = Fastify({
     bodyLimit: BODY_LIMIT_BYTES,
     logController: new LogController({ disableRequestLogging: true }),
+    logger: options.logger,
+    requestTimeout: SLOWEST_UPLOAD_MS,
     ...options.fastify,
   }).withTypeProvider<ZodTypeProvider>();
   api.setValidatorCompiler(validatorCompiler);
@@ -63,6 +68,10 @@ export async function buildServer(
     },
   });
 
+  // Left to itself, a phone's HTTP cache would keep health data on disk after signing out.
+  api.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
   guardRoutes(api, services);
   for (const addRoutes of ROUTES) addRoutes(api, services);
   return api;

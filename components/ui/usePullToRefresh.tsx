@@ -2,11 +2,12 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { useTheme } from '@/context/appearance';
+import { refreshReads } from '@/api/refresh';
 
 export function usePullToRefresh(): ReactElement<RefreshControlProps> {
   const color = useTheme().tones.accent.strong;
   const queryClient = useQueryClient();
-  const refresh = useMutation({ mutationFn: () => queryClient.invalidateQueries() });
+  const refresh = useMutation({ mutationFn: () => refreshReads(queryClient, []) });
   return (
     <RefreshControl
       refreshing={refresh.isPending}

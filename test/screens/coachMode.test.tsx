@@ -2,6 +2,7 @@ import { glucose, weight } from '@/test/support/entries';
 import { eventually, expectToSee, fill, tap, toggle, waitUntilGone } from '@/test/support/gestures';
 import { setUpPhone } from '@/test/support/phone';
 import { setUpServer } from '@/test/support/server';
+import { userRoom } from '@/server/realtime/rooms';
 
 const server = setUpServer();
 const phone = setUpPhone(server);
@@ -68,7 +69,9 @@ test('a member with the app open is told of a new coach', async () => {
     await server.admin(),
   ];
   await phone.openAs(member);
-  await eventually(() => expect(server.api.io.sockets.sockets.size).toBe(1));
+  await eventually(() =>
+    expect(server.api.io.sockets.adapter.rooms.has(userRoom(member.id))).toBe(true),
+  );
 
   await admin.put(`/v1/people/${member.id}/coaches/${coach.id}`, {});
 
