@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
-import { act, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
-import { renderRouter } from 'expo-router/testing-library';
+import { act, render, screen } from '@testing-library/react-native';
+import { ExpoRoot, router } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
 import { TextInput } from 'react-native';
 import { ServicesContext } from '@/context/services';
 import { plainSecrets } from '@/dev/standIns/secrets';
@@ -16,6 +16,8 @@ import { createTestStore } from '@/test/support/billing';
 import * as video from '@/wiring/video/test';
 import * as trends from '@/wiring/trends/test';
 
+process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
+
 function TypedDateTimeInput({ label, value, onChange }) {
   return <TextInput aria-label={label} value={value} onChangeText={onChange} />;
 }
@@ -26,12 +28,12 @@ export function setUpPhone(server) {
     /** Starts the app, as after a kill if it was running. Change `phone.services` first. */
     async open() {
       phone.app?.unmount();
-      const wrapper = ({ children }) => (
-        <ServicesContext value={phone.services}>{children}</ServicesContext>
+      // Not renderRouter: its fake timers would be captured by the sockets that the app loads.
+      phone.app = render(
+        <ServicesContext value={phone.services}>
+          <ExpoRoot context={getMockContext('./app')} location="/" />
+        </ServicesContext>,
       );
-      phone.app = renderRouter('./app', { wrapper });
-      // renderRouter turns fake timers on, and real sockets need real ones.
-      jest.useRealTimers();
       await screen.findAllByRole('button');
     },
 
