@@ -29,7 +29,7 @@ test('saving returns to Today without asking about changes', async () => {
   await tap('Save');
 
   await expectToSee('Latest glucose');
-  expect(isShown('Discard your changes?')).toBe(false);
+  expect(phone.app.getPathname()).toBe('/');
 });
 
 test('a number with letters in it gets an error, and the form keeps it', async () => {

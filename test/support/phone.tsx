@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
 import { act, render, screen } from '@testing-library/react-native';
-import { ExpoRoot, router } from 'expo-router';
+import { ExpoRoot, router, usePathname } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
-import { TextInput } from 'react-native';
+import { TextInput, View } from 'react-native';
 import { ServicesContext } from '@/context/services';
 import { plainSecrets } from '@/dev/standIns/secrets';
 import { clock } from '@/test/support/clock';
@@ -17,6 +17,10 @@ import * as video from '@/wiring/video/test';
 import * as trends from '@/wiring/trends/test';
 
 process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
+
+function PathnameProbe() {
+  return <View testID="pathname" id={usePathname()} />;
+}
 
 function TypedDateTimeInput({ label, value, onChange }) {
   return <TextInput aria-label={label} value={value} onChangeText={onChange} />;
@@ -32,8 +36,10 @@ export function setUpPhone(server) {
       phone.app = render(
         <ServicesContext value={phone.services}>
           <ExpoRoot context={getMockContext('./app')} location="/" />
+          <PathnameProbe />
         </ServicesContext>,
       );
+      phone.app.getPathname = () => screen.getByTestId('pathname').props.id;
       await screen.findAllByRole('button');
     },
 

@@ -39,10 +39,10 @@ export default function TodayRoute(): ReactNode {
       <NewCoachNotices />
       <ZoneOffer />
       <Figures today={today} />
+      <devices.TodayCards />
       <chat.TodayNudge />
       <logging.TodayCards />
       <TodaysTasks />
-      <devices.TodayCards />
       <community.TodayCards />
     </TabScreen>
   );
