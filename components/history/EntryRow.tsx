@@ -19,12 +19,14 @@ interface EntryRowProps {
 
 export function EntryRow({ entry, person, onPress }: EntryRowProps): ReactNode {
   const { headline, subject } = describeEntry(entry, person.glucoseUnit);
+  const isDayTotal = entry.deviceRecordId?.startsWith('steps:');
+  const when = isDayTotal ? 'All day' : formatTime(entry.takenAt, person.timezone);
   return (
     <Card isList>
       <ListRow
         {...lookOf(entry)}
         title={headline}
-        detail={`${formatTime(entry.takenAt, person.timezone)} · ${subject}`}
+        detail={`${when} · ${subject}`}
         trailing={entry.type === 'glucose' && <RangeTag mgdl={entry.value.mgdl} />}
         onPress={onPress}
       >

@@ -23,13 +23,13 @@ export function SensorDayRow({ day, person }: { day: SensorDay; person: Person }
       <ListRow
         {...LOOKS.glucose}
         title={plural(day.count, 'sensor reading')}
-        detail={`Average ${formatGlucose(day.meanMgdl, unit)} · ${Math.round(day.inRangePercent)}% in range`}
+        detail={`${Math.round(day.inRangePercent)}% in range · Average ${glucoseNumber(day.meanMgdl, unit)}`}
         onPress={() =>
           router.push(sensorReadingsHref(person, localDay(day.takenAt, person.timezone)))
         }
       >
         <Text variant="small" tone="neutral">
-          Lowest {glucoseNumber(day.lowest, unit)} · Highest {glucoseNumber(day.highest, unit)}
+          From {glucoseNumber(day.lowest, unit)} to {formatGlucose(day.highest, unit)}
         </Text>
       </ListRow>
     </Card>

@@ -24,6 +24,17 @@ const anyIdSchema = z.object({ id: z.string().max(100) }).catch({ id: '' });
 const nameTheField: z.core.$ZodErrorMap = (issue) =>
   `The ${issue.path?.join('.') || 'entry'} is missing or not valid.`;
 
+/** Three times as fast, but only when it is given no error map. */
+const compiledEntrySchema = z.compile(entrySchema);
+
+function rejectionOf(candidate: unknown): Rejection {
+  const { error } = entrySchema.safeParse(candidate, { error: nameTheField });
+  return {
+    id: anyIdSchema.parse(candidate).id,
+    reason: error?.issues[0]?.message ?? 'The entry is not valid.',
+  };
+}
+
 /** Each entry is judged alone, so that a bad one never costs the rest of its batch. */
 export function checkBatch(
   candidates: unknown[],
@@ -32,12 +43,9 @@ export function checkBatch(
   const valid: Entry[] = [];
   const rejected: Rejection[] = [];
   for (const candidate of candidates) {
-    const { data: entry, error } = entrySchema.safeParse(candidate, { error: nameTheField });
-    if (error) {
-      rejected.push({
-        id: anyIdSchema.parse(candidate).id,
-        reason: error.issues[0]?.message ?? error.message,
-      });
+    const { data: entry } = compiledEntrySchema.safeParse(candidate);
+    if (!entry) {
+      rejected.push(rejectionOf(candidate));
     } else if (isInFuture(entry, now)) {
       rejected.push({ id: entry.id, reason: FUTURE_TIME_MESSAGE });
     } else {

@@ -1,5 +1,5 @@
 import { DATE_ORDER_NEEDED, type DateOrder } from '@/core/devices/imports';
-import { HOUR_MS, MINUTE_MS } from '@/core/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS, shiftDay } from '@/core/time';
 import { Refusal } from '@/server/http/refusal';
 
 const STAMP =
@@ -12,7 +12,17 @@ export interface Stamp {
   clockMs: number;
 }
 
+const SPREADSHEET_DAYS = /^\d{5}([.,]\d+)?$/;
+
+/** A cell that has lost its date format is saved as a count of days. */
+function readDayCount(text: string): Stamp {
+  const days = Number(text.replace(',', '.'));
+  const seconds = Math.round(((days % 1) * DAY_MS) / 1000);
+  return { date: shiftDay('1899-12-30', Math.floor(days)), clockMs: seconds * 1000 };
+}
+
 export function readStamp(text: string): Stamp | undefined {
+  if (SPREADSHEET_DAYS.test(text)) return readDayCount(text);
   const [, date, hours, minutes, seconds = 0, half] = STAMP.exec(text) ?? [];
   let hour = Number(hours);
   if (!date || hour > (half ? 12 : 23) || Number(minutes) > 59 || Number(seconds) > 59)
@@ -63,7 +73,7 @@ export function settleDateOrder(dates: Iterable<string>, answer?: DateOrder): Da
   if (dmy) return 'dmy';
   if (mdy) return 'mdy';
   if (either && !answer) {
-    const message = `The dates in this file, such as ${either}, can be read two ways. Does the day or the month come first?`;
+    const message = `The date ${either} can be read two ways. In this file, does the day or the month come first?`;
     throw new Refusal(422, DATE_ORDER_NEEDED, message);
   }
   return answer ?? 'dmy';

@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { type DateOrder, FILE_RECORD_PREFIX, type ImportReport } from '@/core/devices/imports';
+import {
+  type DateOrder,
+  FILE_RECORD_PREFIX,
+  type ImportReport,
+  type SkippedRows,
+} from '@/core/devices/imports';
 import { inBatches } from '@/core/entries/batch';
 import type { Entry } from '@/core/entries/entry';
 import { toInstant } from '@/core/time';
@@ -19,6 +24,21 @@ interface ImportOptions {
   preview: boolean;
 }
 
+async function readFile(
+  file: Uint8Array,
+  { zone, dateOrder }: ImportOptions,
+  now: Date,
+): Promise<{ layout: Layout; readings: FileReading[]; skipped: SkippedRows[] }> {
+  // papaparse takes one kind of line end a file, and would join the rows that have another.
+  const text = new TextDecoder().decode(file).replace(/\r\n?/g, '\n');
+  const layout = findLayout(text);
+  const skips = countSkips();
+  const { rows, dates } = await readRows(text, layout, skips);
+  const order = settleDateOrder(rows.length > 0 ? dates : [], dateOrder);
+  const readings = await timeReadings(rows, { zone, order, now }, skips);
+  return { layout, readings, skipped: skips.list() };
+}
+
 function entryOf({ key, time, value }: FileReading, { format, unit }: Layout): Entry {
   return {
     id: randomUUID(),
@@ -36,16 +56,10 @@ export async function importGlucoseFile(
   db: Db,
   userId: string,
   file: Uint8Array,
-  { zone, dateOrder, preview }: ImportOptions,
+  options: ImportOptions,
   now: Date,
 ): Promise<ImportReport> {
-  const text = new TextDecoder().decode(file);
-  const layout = findLayout(text);
-  const skips = countSkips();
-  const { rows, dates } = await readRows(text, layout, skips);
-  const order = settleDateOrder(rows.length > 0 ? dates : [], dateOrder);
-  const readings = await timeReadings(rows, { zone, order, now }, skips);
-
+  const { layout, readings, skipped } = await readFile(file, options, now);
   const [first, last] = [readings[0], readings.at(-1)];
   const report: ImportReport = {
     format: layout.format,
@@ -53,11 +67,11 @@ export async function importGlucoseFile(
     readings: readings.length,
     firstAt: first ? toInstant(first.time) : null,
     lastAt: last ? toInstant(last.time) : null,
-    skipped: skips.list(),
+    skipped,
     saved: 0,
     duplicates: 0,
   };
-  if (preview) return report;
+  if (options.preview) return report;
 
   for (const batch of inBatches(readings)) {
     const entries = batch.map((reading) => entryOf(reading, layout));

@@ -11,7 +11,7 @@ interface Columns {
   time: number;
   glucose: number;
   /** Dexcom's glucose column also holds calibrations and alert settings. */
-  event?: number;
+  dexcom?: { event: number; transmitterTime: number };
 }
 
 export interface Layout extends Columns {
@@ -34,7 +34,8 @@ function columnsOf(names: string[]): Columns | undefined {
   const dexcomTime = find(/Thh:mm/i) ?? (hasRateColumn ? first - 6 : undefined);
   if (dexcomTime !== undefined) {
     const event = find(/event.type/i) ?? dexcomTime + 1;
-    return { format: 'Dexcom Clarity', time: dexcomTime, glucose: first, event };
+    const dexcom = { event, transmitterTime: find(/transmitter.time/i) ?? first + 5 };
+    return { format: 'Dexcom Clarity', time: dexcomTime, glucose: first, dexcom };
   }
 
   const hasScanColumn = first >= 2 && GLUCOSE_UNIT.test(names[first + 1] ?? '');

@@ -9,8 +9,7 @@ import type { Skips } from '@/server/imports/skips';
 import { instantsIn, trackRepeatedHours } from '@/server/imports/wallClock';
 
 export interface FileReading {
-  /** The same in every export of this reading, even one whose seconds a spreadsheet has dropped. */
-  key: string;
+  key: number;
   time: number;
   value: GlucoseValue;
 }
@@ -19,6 +18,14 @@ interface Calendar {
   zone: string;
   order: DateOrder;
   now: Date;
+}
+
+/**
+ * The wall-clock minute, one digit for the pass of a repeated hour, and three for the value. Every
+ * export of a reading gives the same key, even one whose seconds a spreadsheet has dropped.
+ */
+function keyOf(wall: number, pass: number, { mgdl }: GlucoseValue): number {
+  return Math.floor(wall / MINUTE_MS) * 10_000 + pass * 1000 + mgdl;
 }
 
 /** Gives each row its instant, and leaves out those that repeat another. */
@@ -43,9 +50,8 @@ export async function timeReadings(
     const wall = wallOf(reading);
     if (Number.isNaN(wall)) return skips.add('badTime', row);
 
-    const minute = Math.floor(wall / MINUTE_MS);
     const choices = instantsOf(wall).map((time, pass) => ({
-      key: `${minute}:${pass}:${value.mgdl}`,
+      key: keyOf(wall, pass, value),
       time,
       value,
     }));

@@ -30,6 +30,16 @@ function readValue(text: string, unit: GlucoseUnit): GlucoseValue | undefined {
   return HIGH_WORD.test(text) ? SENSOR_HIGH : undefined;
 }
 
+/** Should a language translate "EGV", a sensor's rows are still those with a transmitter time. */
+function isSensorEvent(cell: (column: number) => string, { dexcom }: Layout): boolean {
+  if (!dexcom) return true;
+  const event = cell(dexcom.event);
+  return (
+    /^EGV$/i.test(event) ||
+    (/^\d+$/.test(cell(dexcom.transmitterTime)) && !/[ck]alibr/i.test(event))
+  );
+}
+
 async function* slicesOf(text: string): AsyncGenerator<string> {
   for (let start = 0; start < text.length; start += SLICE_CHARACTERS) {
     yield text.slice(start, start + SLICE_CHARACTERS);
@@ -75,9 +85,8 @@ export async function readRows(
     const stamp = readStamp(cell(layout.time));
     if (stamp) dates.add(stamp.date);
 
-    const isSensorEvent = layout.event === undefined || cell(layout.event).toUpperCase() === 'EGV';
     const value = readValue(cell(layout.glucose), layout.unit);
-    if (!isSensorEvent || cell(layout.glucose) === '') skips.add('notReading', row);
+    if (!isSensorEvent(cell, layout) || cell(layout.glucose) === '') skips.add('notReading', row);
     else if (!stamp) skips.add('badTime', row);
     else if (!value) skips.add('badValue', row);
     else if (value.mgdl < MIN_MGDL || value.mgdl > MAX_MGDL) skips.add('impossible', row);

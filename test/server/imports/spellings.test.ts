@@ -36,10 +36,26 @@ test.each([
   '2/20/27 16:05',
   '20.02.2027 16:05:00',
   '2027/02/20 16:05',
+  '46438.670139',
   '20-Feb-27 16:05',
   'Feb 20 2027 4:05 p.m.',
 ])('the time %s is read', async (time) => {
   expect(await imported(libreFile([[time, 99]]))).toEqual(['2027-02-20T16:05 99']);
+});
+
+test('mixed line ends lose no row', async () => {
+  const file = dexcomFile([
+    ['2027-02-20T08:00:00', 90],
+    ['2027-02-20T08:05:00', 95],
+  ]);
+
+  expect(await imported(file.replace('\r\n4,', '\n4,'))).toHaveLength(2);
+});
+
+test('a Dexcom reading is known under a translated event type', async () => {
+  expect(await imported(dexcomFile([['2027-02-20T08:00:00', 90, 'VGE']]))).toEqual([
+    '2027-02-20T08:00 90',
+  ]);
 });
 
 test('12 AM is midnight and 12 PM is noon', async () => {
