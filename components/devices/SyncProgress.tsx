@@ -33,7 +33,7 @@ export function SyncProgress(): ReactNode {
         <View style={[styles.done, { width: `${percent}%` }]} />
       </View>
       <Text variant="small" tone="neutral">
-        {plural(saved, 'entry', 'entries')} so far. You can keep using Evenkeel.
+        {saved > 0 && `${plural(saved, 'entry', 'entries')} so far. `}You can keep using Evenkeel.
       </Text>
     </Card>
   );

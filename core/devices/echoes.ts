@@ -15,7 +15,9 @@ interface Original {
   copies: Entry[];
 }
 
-function figureOf({ type, value }: Entry): string | number {
+function figureOf({ type, value, id }: Entry): string | number {
+  // A day's total is one of a kind, even when the next day's is the same.
+  if (type === 'activity' && value.kind === 'steps') return id;
   if (type === 'glucose') return roundTo(fromMgdl(value.mgdl, 'mmol/L'), 1);
   if (type === 'vital') return `${value.kind} ${value.numbers.map((each) => roundTo(each, 1))}`;
   return JSON.stringify(Object.entries(value).sort());

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type Entry, entrySchema } from '@/core/entries/entry';
+import { type Entry, entrySchema, newestFirst } from '@/core/entries/entry';
 import { type Change, type ShownEntry, withUnsentChanges } from '@/core/entries/outbox';
 import { type Night, nightsOf } from '@/core/entries/sleep';
 
@@ -28,12 +28,6 @@ export interface FoldedNight extends Night {
 
 export type HistoryRow = ShownEntry | SensorDay | FoldedNight;
 
-type Placed = Pick<Entry, 'id' | 'takenAt'>;
-
-export function newestRowFirst(a: Placed, b: Placed): number {
-  return a.takenAt + a.id < b.takenAt + b.id ? 1 : -1;
-}
-
 function isSleepFragment(entry: Entry): boolean {
   return entry.type === 'sleep' && entry.source === 'device';
 }
@@ -59,5 +53,5 @@ export function historyRows(items: HistoryItem[], unsent: Change[]): HistoryRow[
     ...items.filter((item) => item.type === 'sensorDay'),
     ...entries.filter((entry) => !isSleepFragment(entry)),
     ...foldNights(entries.filter(isSleepFragment)),
-  ].sort(newestRowFirst);
+  ].sort(newestFirst);
 }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Person } from '@/core/accounts/user';
-import type { EntryType } from '@/core/entries/entry';
-import { type HistoryItem, newestRowFirst, type SensorDay } from '@/core/entries/history';
+import { type EntryType, newestFirst } from '@/core/entries/entry';
+import type { HistoryItem, SensorDay } from '@/core/entries/history';
 import { IN_RANGE_UP_TO_MGDL, LOW_BELOW_MGDL } from '@/core/glucose/ranges';
 import { localDay, periodOfDays } from '@/core/time';
 import type { Db } from '@/server/database/connect';
@@ -64,5 +64,5 @@ export async function listHistory(
   );
 
   const items = [...days.filter((day) => day.count > 1), ...loneReadings, ...others];
-  return toPage(items.sort(newestRowFirst), limit, (item) => ({ at: item.takenAt, id: item.id }));
+  return toPage(items.sort(newestFirst), limit, (item) => ({ at: item.takenAt, id: item.id }));
 }

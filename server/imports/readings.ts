@@ -37,7 +37,7 @@ export async function timeReadings(
   const instantsOf = instantsIn(zone);
   const isSecondPass = trackRepeatedHours();
   const midnights = new Map<string, number>();
-  const readings = new Map<string, FileReading>();
+  const readings = new Map<number, FileReading>();
 
   function wallOf({ date, clockMs }: ReadingRow): number {
     const midnight = midnights.get(date) ?? readDate(date, order) ?? NaN;

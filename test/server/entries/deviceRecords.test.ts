@@ -29,6 +29,14 @@ test("today's total synced at 4,000 and later at 9,000 is one entry of 9,000", a
   expect(await member.entries()).toMatchObject([{ id: first.id, value: { steps: 9000 } }]);
 });
 
+test('equal totals for two days, stamped with one time, are both kept', async () => {
+  const stamp = { takenAt: at('09:00:00'), origin: 'watch' };
+
+  await member.log(deviceSteps('2027-03-09', 4000, stamp), deviceSteps('2027-03-10', 4000, stamp));
+
+  expect(await member.entries()).toHaveLength(2);
+});
+
 test('of a record that comes twice in one batch, the last version stands', async () => {
   await member.log(deviceSteps('2027-03-10', 4000), deviceSteps('2027-03-10', 9000));
 
