@@ -12,6 +12,7 @@ import * as devices from '@/wiring/devices/phone';
 import * as logging from '@/wiring/logging/phone';
 import * as video from '@/wiring/video/phone';
 import * as trends from '@/wiring/trends/phone';
+import { shareDownload } from '@/services/download';
 
 const services: Services = {
   apiUrl: secureApiUrl(process.env.EXPO_PUBLIC_API_URL),
@@ -19,6 +20,7 @@ const services: Services = {
   phoneZone,
   secrets: secureStore,
   billing: null,
+  shareDownload,
   signInWithProvider: signInWithBrowser,
   DateTimeInput: SystemDateTimeInput,
   ...logging.services,

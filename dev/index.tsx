@@ -19,6 +19,8 @@ import { ledgerOfSignedInLogin } from '@/dev/store/ledger';
 import { StoreControl } from '@/dev/store/StoreControl';
 import * as video from '@/wiring/video/dev';
 import * as trends from '@/wiring/trends/dev';
+import { shareDownload } from '@/services/download';
+import { saveInBrowser } from '@/dev/standIns/download';
 
 const now = (): Date => new Date();
 const secrets = isPreview ? plainSecrets : secureStore;
@@ -30,6 +32,7 @@ const services: Services = {
   phoneZone,
   secrets,
   billing: store,
+  shareDownload: isPreview ? saveInBrowser : shareDownload,
   signInWithProvider: signInWithBrowser,
   DateTimeInput: isPreview ? BrowserDateTimeInput : SystemDateTimeInput,
   ...logging.services,

@@ -20,6 +20,7 @@ import type { SocketFeature } from '@/server/realtime/events';
 import * as chat from '@/wiring/chat/server';
 import * as video from '@/wiring/video/server';
 import * as trends from '@/wiring/trends/server';
+import { privacyRoutes } from '@/server/privacy/routes';
 
 export const ROUTES: ((api: Api, services: ServerServices) => void)[] = [
   statusRoutes,
@@ -30,6 +31,7 @@ export const ROUTES: ((api: Api, services: ServerServices) => void)[] = [
   coachedMemberRoutes,
   applicationRoutes,
   assignmentRoutes,
+  privacyRoutes,
   billingRoutes,
   programRoutes,
   enrollmentRoutes,

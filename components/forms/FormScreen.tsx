@@ -4,6 +4,7 @@ import { DiscardGuard } from '@/components/forms/DiscardGuard';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Screen, type ScreenProps } from '@/components/ui/Screen';
+import type { ToneName } from '@/constants/theme';
 
 interface FormScreenProps<Typed extends FieldValues, Valid> extends Pick<
   ScreenProps,
@@ -11,6 +12,7 @@ interface FormScreenProps<Typed extends FieldValues, Valid> extends Pick<
 > {
   form: UseFormReturn<Typed, unknown, Valid>;
   submitLabel?: string;
+  submitTone?: ToneName;
   /** Saves, then leaves the screen. If it throws, the form stays, with the reason. */
   onSubmit: (values: Valid) => Promise<void>;
 }
@@ -18,6 +20,7 @@ interface FormScreenProps<Typed extends FieldValues, Valid> extends Pick<
 export function FormScreen<Typed extends FieldValues, Valid>({
   form,
   submitLabel = 'Save',
+  submitTone,
   onSubmit,
   children,
   ...screen
@@ -38,7 +41,7 @@ export function FormScreen<Typed extends FieldValues, Valid>({
   const footer = (
     <>
       <ErrorNotice error={error} />
-      <Button label={submitLabel} isBusy={isSubmitting} onPress={submit} />
+      <Button label={submitLabel} tone={submitTone} isBusy={isSubmitting} onPress={submit} />
     </>
   );
 

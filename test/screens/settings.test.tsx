@@ -5,6 +5,7 @@ import { glucose, walk } from '@/test/support/entries';
 import { eventually, expectToSee, fill, tap, toggle, waitUntilGone } from '@/test/support/gestures';
 import { setUpPhone } from '@/test/support/phone';
 import { setUpServer } from '@/test/support/server';
+import { createClient } from '@/test/support/client';
 
 const server = setUpServer();
 const phone = setUpPhone(server);
@@ -109,4 +110,18 @@ test('signing out leaves no health data on the phone', async () => {
 
   await expectToSee('Sign in');
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
+test("Export CSV hands the member's own entries to the share sheet", async () => {
+  const member = await server.member();
+  await member.log(glucose(126));
+  let shared;
+  phone.services.shareDownload = async ({ url, token }) => {
+    shared = (await createClient(url, token).get('')).data;
+  };
+  await phone.openAs(member, '/settings/export');
+
+  await tap('Export CSV');
+
+  await eventually(() => expect(shared).toContain('glucose,random,126,7.0'));
 });

@@ -60,7 +60,19 @@ export default function ProfileRoute(): ReactNode {
           title={role === 'coach' ? 'Coach profile' : 'Apply to coach'}
           onPress={open('/settings/coaching/edit')}
         />
+        <ListRow
+          icon="download-outline"
+          tone="neutral"
+          title="Export my data"
+          onPress={open('/settings/export')}
+        />
         <SignOutRow />
+        <ListRow
+          icon="trash-outline"
+          tone="danger"
+          title="Delete my account and data"
+          onPress={open('/settings/delete')}
+        />
       </Card>
     </TabScreen>
   );
