@@ -19,7 +19,8 @@ const TOPIC_OF_UNIT: Record<Unit, Topic> = {
   steps: 'activity',
 };
 
-const MEASURED: (keyof Facts)[] = ['subject', 'figure', 'unit', 'day', 'clock'];
+const TIMED: (keyof Facts)[] = ['day', 'clock', 'minutesAgo'];
+const MEASURED: (keyof Facts)[] = ['subject', 'figure', 'unit', ...TIMED];
 
 /** A clause with any other fact is not understood, since its entry would drop that fact. */
 const FACTS_USED: Record<Topic, string[]> = {
@@ -27,8 +28,8 @@ const FACTS_USED: Record<Topic, string[]> = {
   weight: MEASURED,
   heartRate: MEASURED,
   hba1c: MEASURED,
-  bp: ['subject', 'pressure', 'unit', 'day', 'clock'],
-  activity: ['activity', 'minutes', 'figure', 'unit', 'day', 'clock'],
+  bp: ['subject', 'pressure', 'unit', ...TIMED],
+  activity: ['activity', 'minutes', 'figure', 'unit', ...TIMED],
   sleep: ['subject', 'span', 'day'],
 };
 
@@ -54,7 +55,7 @@ export function toClause(tokens: Facts[]): Clause | undefined {
   const facts: Facts = Object.assign({}, ...tokens);
   const stated = Object.keys(facts);
   const topic = topicOf(facts);
-  if (!topic || stated.length < tokens.length) return undefined;
+  if (!topic || stated.length < tokens.flatMap(Object.keys).length) return undefined;
   if (facts.unit && TOPIC_OF_UNIT[facts.unit] !== topic) return undefined;
   if (!stated.every((fact) => FACTS_USED[topic].includes(fact))) return undefined;
   const clause = { ...facts, topic };

@@ -72,8 +72,8 @@ function readBareNumber(figure: string, setting: PhraseSetting): PhraseResult {
     : { outcome: 'ambiguous', choices };
 }
 
-function isTime({ day, clock }: Facts): boolean {
-  return Boolean(day ?? clock);
+function isTime({ day, clock, minutesAgo }: Facts): boolean {
+  return Boolean(day ?? clock ?? minutesAgo);
 }
 
 /** A time that opens the text, or that closes a list without commas, is that of every entry. */
@@ -88,10 +88,10 @@ function sharedTime(tokens: Facts[]): Facts {
 /** In "bg 110 and 82 kg yesterday", nothing says whether the reading is yesterday's too. */
 function hasDoubtfulTimes(clauses: Clause[]): boolean {
   const timed = clauses.filter((clause) => clause.topic !== 'sleep');
-  const isOnlyOnSome = (fact: 'day' | 'clock'): boolean =>
+  const isOnlyOnSome = (fact: keyof Facts): boolean =>
     timed.some((clause) => clause[fact] && clause[fact] !== 'today') &&
     timed.some((clause) => !clause[fact]);
-  return isOnlyOnSome('day') || isOnlyOnSome('clock');
+  return isOnlyOnSome('day') || isOnlyOnSome('clock') || isOnlyOnSome('minutesAgo');
 }
 
 /** Reads a short phrase or a list of them. It understands all of the text, or none of it. */
@@ -100,11 +100,16 @@ export function readPhrase(text: string, setting: PhraseSetting): PhraseResult {
   if (QUESTION.test(text) || tokens.length > MAX_TOKENS) return UNKNOWN;
   if (!tokens.every((token) => token !== undefined)) return UNKNOWN;
 
+  // In a meal, "sugar 30" is not a reading.
+  if (setting.type === 'meal') return UNKNOWN;
+
   const [first, second] = tokens.filter((token) => !token.isBreak);
   if (first?.figure && !second) return readBareNumber(first.figure, setting);
 
   const shared = sharedTime(tokens);
-  const clauses = divideIntoClauses(tokens)?.map((clause) => ({ ...shared, ...clause }));
+  const implied: Facts[] = setting.type === 'glucose' ? [{ subject: 'glucose' }] : [];
+  const divided = divideIntoClauses(tokens) ?? divideIntoClauses([...implied, ...tokens]);
+  const clauses = divided?.map((clause) => ({ ...shared, ...clause }));
   return !clauses || hasDoubtfulTimes(clauses) ? UNKNOWN : readClauses(clauses, setting);
 }
 

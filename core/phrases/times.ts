@@ -5,8 +5,9 @@ import {
   clockTimeSchema,
   localClockTime,
   localDay,
+  MINUTE_MS,
   shiftDay,
-  toInstant,
+  shiftInstant,
 } from '@/core/time';
 
 const NOON = '12:00';
@@ -28,8 +29,13 @@ function lastDayAt(clockTime: string, now: Date, zone: string): string {
   return shiftDay(localDay(now, zone), clockTime <= localClockTime(now, zone) ? 0 : -1);
 }
 
-export function readMoment({ day, clock }: Facts, now: Date, zone: string): string | undefined {
-  if (!day && !clock) return toInstant(now);
+export function readMoment(
+  { day, clock, minutesAgo = 0 }: Facts,
+  now: Date,
+  zone: string,
+): string | undefined {
+  if (!day && !clock) return shiftInstant(now, -minutesAgo * MINUTE_MS);
+  if (minutesAgo > 0) return undefined;
   const time = clock ? readClock(clock) : localClockTime(now, zone);
   if (!time) return undefined;
   const on = (daysAgo: number): string =>

@@ -40,8 +40,10 @@ export function toDraft(clause: Clause, setting: PhraseSetting): Draft | undefin
   if (!takenAt || amount === null) return undefined;
   switch (topic) {
     case 'glucose': {
-      const mgdl = toMgdl(amount, glucoseUnitOf(clause, setting));
-      return { type: 'glucose', takenAt, value: { mgdl, context } };
+      const glucoseUnit = glucoseUnitOf(clause, setting);
+      // No meter shows hundredths of a mg/dL, so "110,95" may be two readings.
+      if (glucoseUnit === 'mg/dL' && /,\d\d/.test(figure)) return undefined;
+      return { type: 'glucose', takenAt, value: { mgdl: toMgdl(amount, glucoseUnit), context } };
     }
     case 'activity':
       return { type: 'activity', takenAt, value: { kind: activity, minutes, steps: amount } };

@@ -12,7 +12,7 @@ import {
   UNITS,
 } from '@/core/phrases/vocabulary';
 
-/** What a run of words says. A token sets one of these, and a clause each at most once. */
+/** What a run of words says. A clause states each of these at most once. */
 export interface Facts {
   subject?: Subject;
   activity?: string;
@@ -24,6 +24,7 @@ export interface Facts {
   minutes?: number;
   day?: NamedDay;
   clock?: string;
+  minutesAgo?: number;
   span?: [string, string];
   isBreak?: true;
 }
@@ -49,10 +50,19 @@ const DECIMAL = '\\d+(?:[.,]\\d{1,2})?';
 const CLOCK = '\\d{1,2}(?:[:.]\\d\\d)? ?[ap]\\.?m\\b|\\d{1,2}:\\d\\d|noon|midday|midnight';
 const HOURS = 'h(?:ou)?rs?|h';
 const MINUTES = 'min(?:ute)?s?';
+const TO_BED = '(?:(?:to |in )?bed|fell asleep|slept)(?: at)?';
+const WOKE = '(?:and )?(?:woke(?: up)?|(?:got )?up)(?: at)?';
 
 const RULES: Rule[] = [
   rule(`(${CLOCK})\\.? ?(?:-|to|until|till?) ?(${CLOCK})`, (start, end) => ({
     span: [start, end],
+  })),
+  rule(`${TO_BED} (${CLOCK})[.,]* ${WOKE} (${CLOCK})`, (start, end) => ({
+    subject: 'sleep',
+    span: [start, end],
+  })),
+  rule(`(${DECIMAL}|an) ?(?:(${HOURS})|${MINUTES}) ago`, (count, hours) => ({
+    minutesAgo: (count === 'an' ? 1 : amount(count)) * (hours ? 60 : 1),
   })),
   rule(`(${CLOCK})`, (clock) => ({ clock })),
   rule('(\\d{2,3}) ?(?:/|over) ?(\\d{2,3})', (upper, lower) => ({
@@ -77,7 +87,7 @@ const RULES: Rule[] = [
   ...words('unit', UNITS),
   ...words('day', DAYS),
   rule('and|then|also|with|[,;&|]|\\.(?!\\d)|[+/](?= )', () => ({ isBreak: true })),
-  rule(`${FILLER}|[:=@!()]|-(?!\\d)|(?<=[a-z])-`, () => null),
+  rule(`${FILLER}|[:=@()]|!(?!=)|-(?!\\d)|(?<=[a-z])-`, () => null),
 ];
 
 function tidy(text: string): string {

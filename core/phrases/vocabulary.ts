@@ -54,6 +54,9 @@ export const DAYS: Record<NamedDay, string> = {
 };
 
 /** Words that can be left out without changing what was logged. */
-export const FILLER =
-  "i(?:'ve|'m| am)?|it(?:'s)?|my|is|was|were|are|at|of|an?|the|for|from|did|went|had|took|got|" +
-  'right now|now|just|levels?|reading|log';
+export const FILLER = [
+  "i(?:'ve|'m| am)?|it(?:'s)?|my|is|was|were|are|at|of|an?|the|for|from|did|went(?: on)?",
+  'right now|now|just|levels?|reading|result|current(?:ly)?|measured|checked|log',
+  // Not before a bare number: "took 20 before dinner" is a dose, not a reading.
+  '(?:had|took|got)(?= (?:an?|my) | [\\d.,k ]+steps)',
+].join('|');

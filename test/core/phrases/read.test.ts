@@ -40,6 +40,7 @@ const UNDERSTOOD = [
   ['8,500 steps', activity('steps', 0, 8500)],
   ['8.500 steps', activity('steps', 0, 8500)],
   ['10 000 steps today', activity('steps', 0, 10_000)],
+  ['took 6000 steps', activity('steps', 0, 6000)],
   ['8k steps', activity('steps', 0, 8000)],
   ['Steps: 8.5k', activity('steps', 0, 8500)],
   ['bg 110, 82 kg and 8k steps', glucose(110), vital('weight', 82), activity('steps', 0, 8000)],
@@ -66,6 +67,9 @@ test.each([
   'sugar 20g',
   'lost 25 kg',
   'weight 181',
+  'took 20 before dinner',
+  'bg 110,95',
+  'bg != 112',
   'ran 5k',
   'ran 400m',
   'walked 30',
@@ -107,6 +111,14 @@ test('a bare number asks which type', () => {
   ]);
 });
 
+test('with Glucose selected, a number and its time need no other word', () => {
+  expect(valuesOf('120 yesterday 9pm', { type: 'glucose' })).toEqual([glucose(120)]);
+});
+
+test('with Meal selected, sugar is not a reading', () => {
+  expect(read('sugar 30', { type: 'meal' }).outcome).toBe('unknown');
+});
+
 test('a bare number is of the selected type', () => {
   expect(valuesOf('120', { type: 'glucose' })).toEqual([glucose(120)]);
 });
@@ -114,6 +126,7 @@ test('a bare number is of the selected type', () => {
 test.each(
   [
     ['bg 112', '2027-03-10T15:00'],
+    ['walked 20 min 2 hours ago', '2027-03-10T13:00'],
     ['glucose 140 yesterday 9pm', '2027-03-10T02:00'],
     ['at 7:15 a.m. bg 99', '2027-03-10T12:15'],
     ['bg 140 at 21:00', '2027-03-10T02:00'],
@@ -125,14 +138,16 @@ test.each(
   expect(read(text).drafts.map((draft) => draft.takenAt.slice(0, 16))).toEqual(times);
 });
 
-test.each(['slept 11pm-6:30am', 'Sleep 23:00–6:30', 'last night I slept from 11 PM to 6.30 am'])(
-  'reads %j as last night',
-  (text) => {
-    expect(valuesOf(text)).toEqual([
-      { start: '2027-03-10T04:00:00.000Z', end: '2027-03-10T11:30:00.000Z' },
-    ]);
-  },
-);
+test.each([
+  'slept 11pm-6:30am',
+  'Sleep 23:00–6:30',
+  'went to bed at 11pm, woke up at 6:30am',
+  'last night I slept from 11 PM to 6.30 am',
+])('reads %j as last night', (text) => {
+  expect(valuesOf(text)).toEqual([
+    { start: '2027-03-10T04:00:00.000Z', end: '2027-03-10T11:30:00.000Z' },
+  ]);
+});
 
 test('a night that has not ended yet is the one before', () => {
   const [night] = valuesOf('slept 11pm-6:30am', { now: new Date('2027-03-10T08:00:00Z') });
