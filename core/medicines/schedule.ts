@@ -1,5 +1,6 @@
 import { type Medication, type Regimen, WEEKDAYS } from '@/core/medicines/medication';
-import { atLocalTime, localClockTime, localDay } from '@/core/time';
+import type { ZoneClock } from '@/core/medicines/zoneClock';
+import { localClockTime, localDay } from '@/core/time';
 
 export interface ScheduledDose {
   medication: Medication;
@@ -42,19 +43,19 @@ function timesOn(day: string, regimens: LocalRegimen[]): string[] {
 export function scheduledDoses(
   medication: Medication,
   days: string[],
-  zone: string,
+  clock: ZoneClock,
 ): ScheduledDose[] {
   const regimens = medication.regimens.map((regimen) => ({
     ...regimen,
-    firstDay: localDay(regimen.from, zone),
-    firstTime: localClockTime(regimen.from, zone),
+    firstDay: localDay(regimen.from, clock.zone),
+    firstTime: localClockTime(regimen.from, clock.zone),
   }));
   return days.flatMap((day) =>
     timesOn(day, regimens).map((time) => ({
       medication,
       day,
       due: `${day}T${time}`,
-      at: atLocalTime(day, time, zone),
+      at: clock.at(day, time),
     })),
   );
 }
