@@ -1,9 +1,10 @@
-import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { keepPreviousData, replaceEqualDeep, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 import { ENTRIES_KEY, useTodaysEntries, useUnsentChanges } from '@/api/entries';
 import { useKeptList } from '@/api/kept';
 import { useMe } from '@/api/me';
 import { useRead, useWrite, type Write } from '@/api/requests';
+import { entriesOfType } from '@/core/entries/entry';
 import { withUnsentChanges } from '@/core/entries/outbox';
 import type { Adherence } from '@/core/medicines/adherence';
 import type { MedicineLog } from '@/core/medicines/doses';
@@ -38,18 +39,17 @@ export function useAdherence(memberId: string, period: Period): UseQueryResult<A
   });
 }
 
-/** The medicines, and the entries since yesterday, with those that are not sent yet. */
+/**
+ * The medicines and their marks since yesterday, sent or not. It stays the same object until one
+ * of those changes, so that logging anything else does not plan every reminder again.
+ */
 export function useMedicineLog(today: string): MedicineLog {
   const zone = useMe().timezone;
-  const { data: medications } = useMedications();
-  const { data: synced } = useTodaysEntries(today);
-  const changes = useUnsentChanges();
-  return useMemo(
-    () => ({
-      zone,
-      medications: medications ?? [],
-      entries: withUnsentChanges(synced ?? [], changes),
-    }),
-    [zone, medications, synced, changes],
-  );
+  const { data: medications = [] } = useMedications();
+  const { data: synced = [] } = useTodaysEntries(today);
+  const entries = entriesOfType(withUnsentChanges(synced, useUnsentChanges()), 'medicine');
+  const [known, setKnown] = useState<MedicineLog>({ zone, medications, entries });
+  const log = replaceEqualDeep(known, { zone, medications, entries });
+  if (log !== known) setKnown(log);
+  return log;
 }

@@ -1,5 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useMe } from '@/api/me';
 import { useMedicineLog } from '@/api/medicines';
 import type { Write } from '@/api/requests';
@@ -29,7 +29,8 @@ export function useRequestPush(): Write<void, PushPermission> {
 export function useReminders(): Reminder[] {
   const { reminderTimes, timezone } = useMe();
   const today = useLocalDay(timezone);
-  const log = useMedicineLog(today);
+  // Deferred, so that a dose shows as marked before its reminders are planned.
+  const log = useDeferredValue(useMedicineLog(today));
   return useMemo(
     () => [...doseReminders(log, today), ...loggingReminders(reminderTimes, today, timezone)],
     [log, reminderTimes, today, timezone],

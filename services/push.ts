@@ -24,13 +24,14 @@ async function createChannel(): Promise<void> {
   });
 }
 
-/** Android reports "denied" before it has ever asked, so the status alone will not do. */
+/** Android says "denied" before it has ever asked, and `granted` of an app that is switched off. */
 function permissionOf({
+  status,
   granted,
   canAskAgain,
 }: Notifications.NotificationPermissionsStatus): PushPermission {
-  if (granted) return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
+  if (status === 'granted') return 'granted';
+  return canAskAgain && !granted ? 'undetermined' : 'denied';
 }
 
 /** Scheduled on the phone itself. No push token is ever made. */

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
+import { useTodaysEntries, useUnsentChanges } from '@/api/entries';
 import { useMe } from '@/api/me';
-import { useMedicineLog } from '@/api/medicines';
 import { usePushPermission } from '@/api/reminders';
 import { Notice } from '@/components/ui/Notice';
 import { useNow } from '@/context/clock';
+import { withUnsentChanges } from '@/core/entries/outbox';
 import { unansweredLoggingTime } from '@/core/reminders/reminder';
 import { localDay } from '@/core/time';
 import { formatClockTime } from '@/core/wording';
@@ -12,7 +13,8 @@ import { formatClockTime } from '@/core/wording';
 export function LoggingNotice(): ReactNode {
   const { reminderTimes, timezone } = useMe();
   const now = useNow();
-  const { entries } = useMedicineLog(localDay(now, timezone));
+  const { data: synced = [] } = useTodaysEntries(localDay(now, timezone));
+  const entries = withUnsentChanges(synced, useUnsentChanges());
   const permission = usePushPermission();
   const time = unansweredLoggingTime(reminderTimes, entries, now, timezone);
   if (!time || !permission || permission === 'granted') return null;
