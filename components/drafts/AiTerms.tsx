@@ -19,7 +19,7 @@ export function AiTerms(): ReactNode {
       <ListRow
         icon="toggle-outline"
         title="Your choice"
-        detail="You are asked once, and can turn it off in Profile."
+        detail="You agree once, and can turn it off in Profile."
       />
     </Card>
   );

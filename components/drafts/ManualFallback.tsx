@@ -7,6 +7,7 @@ import { Quote } from '@/components/drafts/Quote';
 import { useAlertingReading } from '@/components/drafts/useAlertingReading';
 import { EntryForm } from '@/components/entries/EntryForm';
 import { useLogEntry } from '@/components/entries/useLogEntry';
+import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
 import { Notice } from '@/components/ui/Notice';
 import { useErrorToast } from '@/components/ui/useErrorToast';
@@ -44,7 +45,14 @@ export function ManualFallback({ capture }: { capture: Capture }): ReactNode {
         photoUrl: mode === 'photo' ? photoUrlOf(me.id, id) : undefined,
       }}
       onSave={save}
-      accessory={<DiscardButton capture={capture} />}
+      accessory={
+        <>
+          {problem === undefined && (
+            <Button label="Ask the AI" variant="plain" isSmall onPress={askAgain} />
+          )}
+          <DiscardButton capture={capture} />
+        </>
+      }
       intro={
         <>
           {reading && <EarlyAdvice reading={reading} />}

@@ -7,7 +7,7 @@ import { RefusedPermission } from '@/components/drafts/RefusedPermission';
 import { choosePhoto, shrinkPhoto } from '@/components/photos/choosePhoto';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/layout';
-import { ErrorNotice } from '@/components/ui/Notice';
+import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { radii } from '@/constants/theme';
 import { themedStyles } from '@/context/appearance';
@@ -68,7 +68,13 @@ export function PhotoMode({ onCapture }: ModeProps): ReactNode {
           </Text>
         </Column>
       )}
-      <ErrorNotice error={keeping.error} />
+      {keeping.isError && (
+        <Notice
+          tone="danger"
+          icon="alert-circle-outline"
+          text="That photo could not be opened or kept. Try another, and check that your phone has space."
+        />
+      )}
       <Column gap="sm">
         {status !== 'denied' && (
           <Button

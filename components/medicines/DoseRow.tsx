@@ -98,7 +98,7 @@ export function DoseRow({
   );
 
   return (
-    <ListRow title={name} detail={`${time} · ${mark?.value.dose ?? dose}`} trailing={actions}>
+    <ListRow title={name} detail={`${mark?.value.dose ?? dose} · ${time}`} trailing={actions}>
       <Row gap="xs">
         <Icon name={icon} tone={tone} size={sizes.smallIcon} />
         <Text variant="label" tone={tone} fills>
