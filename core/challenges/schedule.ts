@@ -18,6 +18,10 @@ export function closesAt({ end }: Dates, zone: string): string {
   return shiftInstant(periodOfDays(end, end, zone).to, LATE_SYNC_MS);
 }
 
+export function isFrozen(challenge: Dates, zone: string, now: Date): boolean {
+  return now.toISOString() >= closesAt(challenge, zone);
+}
+
 /** When the last total has frozen, and with it the ranks. */
 export function finalAt(challenge: Dates): string {
   return shiftInstant(closesAt(challenge, 'UTC'), LAST_ZONE_LAG_MS);

@@ -1,4 +1,4 @@
-import { hasEnded, phaseOf } from '@/core/challenges/schedule';
+import { isFrozen } from '@/core/challenges/schedule';
 import type { UserRow } from '@/server/accounts/tables';
 import { lockUser } from '@/server/accounts/users';
 import {
@@ -11,8 +11,8 @@ import { ensureProfile } from '@/server/community/profiles';
 import type { Db } from '@/server/database/connect';
 import { notFound, Refusal } from '@/server/http/refusal';
 
-function refuseIfEnded(participation: Participation, now: Date): void {
-  if (hasEnded(phaseOf(participation, participation.zone, now))) {
+function refuseIfFrozen(participation: Participation, now: Date): void {
+  if (isFrozen(participation, participation.zone, now)) {
     throw new Refusal(409, 'challenge_ended', 'This challenge has ended.');
   }
 }
@@ -42,7 +42,7 @@ export async function joinChallenge(
       .execute();
 
     const participation = await myParticipation(trx, user.id, challengeId);
-    refuseIfEnded(participation, now);
+    refuseIfFrozen(participation, now);
     if (participation.kind === 'steps') await recountSteps(trx, participation, now);
   });
 }
@@ -60,7 +60,7 @@ export async function leaveChallenge(
       .where('challengeId', '=', challengeId)
       .executeTakeFirst();
     if (!participation) return;
-    refuseIfEnded(participation, now);
+    refuseIfFrozen(participation, now);
     await trx
       .updateTable('participations')
       .set({ hasLeft: true })

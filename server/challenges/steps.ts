@@ -1,4 +1,4 @@
-import { closesAt } from '@/core/challenges/schedule';
+import { isFrozen } from '@/core/challenges/schedule';
 import { entriesOfType, type Entry } from '@/core/entries/entry';
 import { stepDayOf, stepsByDay } from '@/core/entries/steps';
 import { eachDay, periodOfDays, shiftDay } from '@/core/time';
@@ -105,8 +105,7 @@ export async function updateChallengeTotals(
     .where('kind', '=', 'steps')
     .execute();
   for (const participation of joined) {
-    const isFrozen = now.toISOString() >= closesAt(participation, participation.zone);
-    if (isFrozen) continue;
+    if (isFrozen(participation, participation.zone, now)) continue;
     const touched = new Set(changed.map((entry) => stepDayOf(entry, participation.zone)));
     await recountSteps(
       trx,

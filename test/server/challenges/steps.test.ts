@@ -157,9 +157,9 @@ test('an entry edited after the freeze leaves the result unchanged', async () =>
   expect(await member.total()).toBe(3000);
 });
 
-test.each(['join', 'leave'])('nobody can %s after the last day', async (action) => {
+test.each(['join', 'leave'])('nobody can %s after the freeze', async (action) => {
   const member = await entrant();
-  clock.set('2027-03-13T00:00:00Z');
+  clock.set('2027-03-15T00:00:00Z');
 
   const reply = await member[action]();
 
