@@ -16,13 +16,12 @@ import { saveEntries } from '@/server/entries/save';
 
 const WALKED_DAYS = 35;
 
-function syncedDay({ timezone }: UserRow, day: string, steps: number, origin: string): Entry {
+export function syncedDay({ timezone }: UserRow, day: string, steps: number): Entry {
   return {
     id: randomUUID(),
     type: 'activity',
     source: 'device',
     deviceRecordId: `steps:${day}`,
-    origin,
     takenAt: atLocalTime(day, '00:00', timezone),
     value: { kind: 'steps', minutes: 0, steps: Math.round(steps) },
   };
@@ -31,7 +30,7 @@ function syncedDay({ timezone }: UserRow, day: string, steps: number, origin: st
 async function walk(db: Db, member: UserRow, days: string[], now: Date): Promise<void> {
   const usual = vary(`${member.name} usual`, 4000, 12_500);
   const entries = days.map((day) =>
-    syncedDay(member, day, usual * vary(`${member.name} ${day}`, 0.6, 1.4), 'Health'),
+    syncedDay(member, day, usual * vary(`${member.name} ${day}`, 0.6, 1.4)),
   );
   await saveEntries(db, member.id, entries, now);
 }
@@ -77,8 +76,6 @@ export async function seedChallenges(
   await Promise.all(
     crowd.all.map((member) => walk(db, member, eachDay(inDays(-WALKED_DAYS), inDays(0)), now)),
   );
-  const runner = crowd.named['Marathon Mo'];
-  await saveEntries(db, runner.id, [syncedDay(runner, inDays(-2), 61_480, 'Health')], now);
 
   const everyone = [maya, priya, ...crowd.all];
   await open(
@@ -150,4 +147,7 @@ export async function seedChallenges(
     strollers,
   );
   await Promise.all(strollers.map((member) => keepHabit(db, member, habit, inDays(-1))));
+
+  const runner = crowd.named['Marathon Mo'];
+  await saveEntries(db, runner.id, [syncedDay(runner, inDays(-2), 61_480)], now);
 }

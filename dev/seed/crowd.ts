@@ -1,5 +1,5 @@
-import type { UserRow } from '@/server/accounts/tables';
 import { onboardLogin } from '@/dev/logins';
+import type { UserRow } from '@/server/accounts/tables';
 import { chooseName } from '@/server/community/names';
 import { acceptTerms } from '@/server/community/profiles';
 import type { Db } from '@/server/database/connect';

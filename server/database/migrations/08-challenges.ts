@@ -20,11 +20,13 @@ export const challenges = `
     total integer not null default 0,
     has_left boolean not null default false,
     disqualified boolean not null default false,
-    unique (user_id, challenge_id)
+    unique (challenge_id, user_id)
   );
-  create index on participations (challenge_id);
-  -- The leaderboard, in order. Ranks are counted from this index alone.
+  create index on participations (user_id);
+  -- The first holds the board in order. Ranks are counted from the second, which is smaller.
   create index leaderboard on participations (challenge_id, total, id)
+    where not has_left and not disqualified;
+  create index ranks on participations (challenge_id, total)
     where not has_left and not disqualified;
 
   create table challenge_days (
