@@ -1,5 +1,5 @@
 import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
-import { COMMUNITY_KEY } from '@/api/community';
+import { COMMUNITY_KEY, MODERATION_KEY } from '@/api/community';
 import { type Pages, usePages, useRead, useWrite, type Write } from '@/api/requests';
 import type { Block, Circle, CircleDetails } from '@/core/circles/circle';
 import type { NewPost, Post } from '@/core/circles/post';
@@ -59,7 +59,9 @@ export function useAddComment(postId: string): Write<NewPost> {
 }
 
 export function useDeletePost({ id, parentId }: Post): Write {
-  return useWrite([FEEDS_KEY, threadKey(parentId)], (http) => http.delete(`/v1/posts/${id}`));
+  return useWrite([FEEDS_KEY, MODERATION_KEY, threadKey(parentId)], (http) =>
+    http.delete(`/v1/posts/${id}`),
+  );
 }
 
 export function useBlockAuthor({ id, parentId }: Post): Write {

@@ -6,6 +6,7 @@ import type { CommunityProfile } from '@/core/community/profile';
 /** The keys of circles and moderation start with this one. */
 export const COMMUNITY_KEY = ['community'];
 export const COMMUNITY_PROFILE_KEY = [...COMMUNITY_KEY, 'profile'];
+export const MODERATION_KEY = [...COMMUNITY_KEY, 'moderation'];
 
 export function useCommunityProfile(): UseQueryResult<CommunityProfile> {
   return useRead(COMMUNITY_PROFILE_KEY, '/v1/community/me');

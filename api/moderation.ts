@@ -1,13 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { CHALLENGES_KEY } from '@/api/challenges';
-import { COMMUNITY_KEY, COMMUNITY_PROFILE_KEY } from '@/api/community';
+import { COMMUNITY_KEY, COMMUNITY_PROFILE_KEY, MODERATION_KEY } from '@/api/community';
 import { type Pages, usePages, useRead, useWrite, type Write } from '@/api/requests';
 import type { CaseFile, QueueFilter, QueueItem, Subject } from '@/core/moderation/case';
 import type { LogEntry, NewSanction, Verdict } from '@/core/moderation/decision';
 import type { ModerationNotice } from '@/core/moderation/notice';
 import type { NewReport } from '@/core/moderation/report';
 
-const MODERATION_KEY = [...COMMUNITY_KEY, 'moderation'];
 /** A decision can change any feed or board. */
 const AFTER_DECISION = [COMMUNITY_KEY, CHALLENGES_KEY];
 

@@ -10,13 +10,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { sizes } from '@/constants/theme';
 import type { Challenge } from '@/core/challenges/challenge';
-import {
-  describePhase,
-  describeStanding,
-  formatAmount,
-  formatDates,
-} from '@/core/challenges/describe';
-import { formatCount } from '@/core/wording';
+import { describePhase, describeProgress, describeStanding } from '@/core/challenges/describe';
 
 export function ChallengeTags({ challenge }: { challenge: Challenge }): ReactNode {
   const { me, kind, phase } = challenge;
@@ -45,7 +39,6 @@ export function ChallengeCard({
 }): ReactNode {
   const { id, title, kind, target, place, me } = challenge;
   const { icon, tone } = KIND_LOOKS[kind];
-  const goal = formatAmount(target, kind);
   return (
     <Tappable onPress={() => router.push(`/challenges/${id}`)}>
       <Card>
@@ -61,7 +54,7 @@ export function ChallengeCard({
             <Column gap="xxs">
               <Text variant="strong">{title}</Text>
               <Text variant="small" tone="neutral">
-                {me ? `${formatCount(me.total)} of ${goal}` : `${goal} · ${formatDates(challenge)}`}
+                {describeProgress(challenge)}
               </Text>
               {place && (
                 <Row gap="xxs">

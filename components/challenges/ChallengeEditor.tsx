@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useDeleteChallenge, useSaveChallenge } from '@/api/challenges';
 import { useMe } from '@/api/me';
@@ -11,11 +11,11 @@ import {
 import { ChoiceField, PickerField, SwitchField, TextField } from '@/components/forms/fields';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { goBack } from '@/components/navigation/goBack';
+import { AskFirst } from '@/components/ui/AskFirst';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
-import { ConfirmSheet } from '@/components/ui/Sheet';
 import { useLocalDay } from '@/context/clock';
 import { useShowToast } from '@/context/toasts';
 import type { Challenge, ChallengeRules } from '@/core/challenges/challenge';
@@ -25,36 +25,19 @@ import { formatDay, plural } from '@/core/wording';
 
 function DeleteChallenge({ challenge }: { challenge: Challenge }): ReactNode {
   const deletion = useDeleteChallenge(challenge.id);
-  const [isAsking, setIsAsking] = useState(false);
   if (challenge.phase !== 'upcoming' && challenge.participants > 0) return null;
-
-  function leave(): void {
-    setIsAsking(false);
-    goBack();
-  }
-
   return (
-    <>
-      <IconButton
-        icon="trash-outline"
-        tone="danger"
-        label="Delete challenge"
-        onPress={() => setIsAsking(true)}
-      />
-      {isAsking && (
-        <ConfirmSheet
-          title="Delete this challenge?"
-          text={`It has ${plural(challenge.participants, 'member')}. This cannot be undone.`}
-          confirm={{
-            label: 'Delete',
-            onPress: () => deletion.mutate(undefined, { onSuccess: leave }),
-          }}
-          isBusy={deletion.isPending}
-          error={deletion.error}
-          onClose={() => setIsAsking(false)}
-        />
+    <AskFirst
+      title="Delete this challenge?"
+      text={`It has ${plural(challenge.participants, 'member')}. This cannot be undone.`}
+      confirmLabel="Delete"
+      write={deletion}
+      onDone={goBack}
+    >
+      {(ask) => (
+        <IconButton icon="trash-outline" tone="danger" label="Delete challenge" onPress={ask} />
       )}
-    </>
+    </AskFirst>
   );
 }
 
@@ -93,11 +76,9 @@ export function ChallengeEditor({ challenge }: { challenge?: Challenge }): React
       {phase === 'upcoming' && <ChoiceField name="kind" label="Kind" options={KIND_LABELS} />}
       {!hasEnded(phase) && (
         <>
-          <Row isTopAligned>
-            {phase === 'upcoming' && (
-              <PickerField name="start" mode="date" label="First day" fills />
-            )}
-            <PickerField name="end" mode="date" label="Last day" fills />
+          <Row gap="md" wraps isTopAligned>
+            {phase === 'upcoming' && <PickerField name="start" mode="date" label="First day" />}
+            <PickerField name="end" mode="date" label="Last day" />
           </Row>
           <TextField
             name="target"

@@ -2,9 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { requestForegroundPermissionsAsync } from 'expo-location';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
-import { messageOf } from '@/api/http';
 import { useMe, useUpdateProfile } from '@/api/me';
 import { SwitchRow } from '@/components/ui/ListRow';
+import { useErrorToast } from '@/components/ui/useErrorToast';
 import { useShowToast } from '@/context/toasts';
 
 export function LocationSwitch(): ReactNode {
@@ -24,7 +24,7 @@ export function LocationSwitch(): ReactNode {
         await update.mutateAsync({ locationOptIn: isOn });
       }
     },
-    onError: (error) => showToast({ text: messageOf(error), isError: true }),
+    onError: useErrorToast(),
   });
 
   return (

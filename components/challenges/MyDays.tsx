@@ -48,7 +48,11 @@ export function MyDays({ challenge }: { challenge: Challenge }): ReactNode {
             />
           )}
           {phase !== 'upcoming' && (
-            <Card title="My days" accessory={<Streak challenge={challenge} progress={progress} />}>
+            <Card
+              title="My days"
+              gap="md"
+              accessory={<Streak challenge={challenge} progress={progress} />}
+            >
               <DayBars challenge={challenge} days={progress.days} />
             </Card>
           )}

@@ -1,12 +1,12 @@
 import { notificationAsync } from 'expo-haptics';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useCheckIn, useJoinChallenge, useLeaveChallenge, useProgress } from '@/api/challenges';
 import { JoinButton } from '@/components/community/JoinButton';
+import { AskFirst } from '@/components/ui/AskFirst';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/layout';
 import { ErrorNotice } from '@/components/ui/Notice';
-import { ConfirmSheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { Challenge } from '@/core/challenges/challenge';
 
@@ -52,26 +52,14 @@ export function CheckIn({ challenge }: ActionProps): ReactNode {
 }
 
 export function LeaveChallenge({ challenge }: ActionProps): ReactNode {
-  const leave = useLeaveChallenge(challenge.id);
-  const [isAsking, setIsAsking] = useState(false);
   return (
-    <>
-      <Button
-        label="Leave challenge"
-        variant="plain"
-        tone="danger"
-        onPress={() => setIsAsking(true)}
-      />
-      {isAsking && (
-        <ConfirmSheet
-          title="Leave this challenge?"
-          text="You come off the board. If you rejoin before it ends, your total comes back."
-          confirm={{ label: 'Leave', onPress: leave.mutate }}
-          isBusy={leave.isPending}
-          error={leave.error}
-          onClose={() => setIsAsking(false)}
-        />
-      )}
-    </>
+    <AskFirst
+      title="Leave this challenge?"
+      text="You come off the board. If you rejoin before it ends, your total comes back."
+      confirmLabel="Leave"
+      write={useLeaveChallenge(challenge.id)}
+    >
+      {(ask) => <Button label="Leave challenge" variant="plain" tone="danger" onPress={ask} />}
+    </AskFirst>
   );
 }

@@ -3,6 +3,7 @@ import { type Challenge, challengeRulesSchema } from '@/core/challenges/challeng
 import { placeSchema, type Position, readPosition } from '@/core/challenges/place';
 import { typedCount, typedDecimal } from '@/core/numbers';
 import { daysBetween, shiftDay } from '@/core/time';
+import { formatCount } from '@/core/wording';
 
 const USUAL_DAYS = 14;
 const USUAL_RADIUS_KM = 25;
@@ -55,7 +56,7 @@ export function challengeFormValues(
     end: shiftDay(today, USUAL_DAYS),
     deviceOnly: true,
     ...challenge,
-    target: String(challenge?.target ?? ''),
+    target: challenge ? formatCount(challenge.target) : '',
     isLocal: Boolean(place),
     place: {
       name: place?.name ?? '',

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useFeed, useJoinCircle, useLeaveCircle } from '@/api/circles';
 import { useMe } from '@/api/me';
 import { PostCard } from '@/components/circles/PostCard';
 import { JoinButton } from '@/components/community/JoinButton';
 import { UnlessMuted } from '@/components/community/notices';
+import { AskFirst } from '@/components/ui/AskFirst';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -12,7 +13,6 @@ import { Column } from '@/components/ui/layout';
 import { Notice, OfflineNotice } from '@/components/ui/Notice';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
-import { ConfirmSheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { sizes } from '@/constants/theme';
 import type { Circle } from '@/core/circles/circle';
@@ -43,29 +43,24 @@ function Invitation({ id, title, topic, members }: Circle): ReactNode {
 }
 
 function LeaveCircle({ id }: { id: string }): ReactNode {
-  const leave = useLeaveCircle(id);
-  const [isAsking, setIsAsking] = useState(false);
   return (
-    <>
-      <Button
-        label="Leave"
-        name="Leave circle"
-        variant="plain"
-        tone="neutral"
-        isSmall
-        onPress={() => setIsAsking(true)}
-      />
-      {isAsking && (
-        <ConfirmSheet
-          title="Leave this circle?"
-          text="Your posts stay, unless you delete them first."
-          confirm={{ label: 'Leave', onPress: leave.mutate }}
-          isBusy={leave.isPending}
-          error={leave.error}
-          onClose={() => setIsAsking(false)}
+    <AskFirst
+      title="Leave this circle?"
+      text="Your posts stay, unless you delete them first."
+      confirmLabel="Leave"
+      write={useLeaveCircle(id)}
+    >
+      {(ask) => (
+        <Button
+          label="Leave"
+          name="Leave circle"
+          variant="plain"
+          tone="neutral"
+          isSmall
+          onPress={ask}
         />
       )}
-    </>
+    </AskFirst>
   );
 }
 

@@ -4,8 +4,9 @@ import { ReportRows } from '@/components/moderation/ReportRows';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { ErrorNotice } from '@/components/ui/Notice';
 import { ConfirmSheet, Sheet } from '@/components/ui/Sheet';
+import { useErrorToast } from '@/components/ui/useErrorToast';
+import { useShowToast } from '@/context/toasts';
 import type { Post } from '@/core/circles/post';
 
 export interface PostMenuProps {
@@ -41,9 +42,16 @@ function DeleteSheet({ post, onGone, onClose }: SheetProps): ReactNode {
 
 function OthersSheet({ post, onGone, onClose }: SheetProps): ReactNode {
   const block = useBlockAuthor(post);
+  const showToast = useShowToast();
+  const showError = useErrorToast();
+
+  function finish(): void {
+    onGone?.();
+    showToast({ text: `${post.authorName} is blocked` });
+  }
+
   return (
     <Sheet title={post.authorName} onClose={onClose}>
-      <ErrorNotice error={block.error} />
       <Card isList>
         <ReportRows
           target={{ subject: post.parentId ? 'comment' : 'post', id: post.id }}
@@ -54,7 +62,10 @@ function OthersSheet({ post, onGone, onClose }: SheetProps): ReactNode {
           tone="danger"
           title="Block this member"
           detail="Neither of you will see the other’s posts. You can undo it in Community settings."
-          onPress={() => block.mutate(undefined, { onSuccess: onGone })}
+          onPress={() => {
+            onClose();
+            void block.mutateAsync().then(finish, showError);
+          }}
         />
       </Card>
     </Sheet>

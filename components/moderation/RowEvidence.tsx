@@ -27,7 +27,7 @@ export function RowEvidence({ file, row }: { file: CaseFile; row: ReviewedRow })
         <Card title="Days, largest first" isList>
           {shown.map(({ day, amount, device, origin, struck }) => {
             const isSynced = device === amount;
-            const source = isSynced ? `Synced from ${origin || 'a device'}` : 'Logged by hand';
+            const source = isSynced ? ['Device', origin].filter(Boolean).join(', ') : 'By hand';
             return (
               <ListRow
                 key={day}

@@ -86,7 +86,7 @@ function Frame({ notice, children, ...heading }: FrameProps): ReactNode {
 }
 
 export function UpdateCard({ notice }: { notice: ModerationNotice }): ReactNode {
-  const { decision, report, subject } = notice;
+  const { decision, report, subject, postId } = notice;
   if (decision) {
     const quoted = notice.text ?? decision.formerName;
     return (
@@ -94,6 +94,14 @@ export function UpdateCard({ notice }: { notice: ModerationNotice }): ReactNode 
         {quoted !== null && <Quote text={quoted} lines={QUOTED_LINES} />}
         <Grounds {...decision} />
         <Recourse {...decision} />
+        {postId !== null && (
+          <Button
+            label={`Open the ${subject}`}
+            variant="plain"
+            isSmall
+            onPress={() => router.push(`/posts/${postId}`)}
+          />
+        )}
       </Frame>
     );
   }

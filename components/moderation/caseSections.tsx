@@ -60,9 +60,8 @@ export function AppealCard({ decision }: { decision: LogEntry }): ReactNode {
 export function CaseActions({ file: { id, post, row } }: SectionProps): ReactNode {
   const actions: NewSanction['action'][] = [];
   if (post && !post.hidden && !post.isDeleted) actions.push('remove');
-  if (row) actions.push('reset-name');
   if (row && !row.disqualified) actions.push('disqualify');
-  if (actions.length === 0) return null;
+  actions.push('reset-name');
   return (
     <Card isList>
       {actions.map((action) => (

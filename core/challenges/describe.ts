@@ -40,6 +40,13 @@ export function describePhase({ phase, start, end, today }: Challenge): string {
   }
 }
 
+export function describeProgress(challenge: Challenge): string {
+  const { me, kind, target } = challenge;
+  if (!me) return `${formatAmount(target, kind)} · ${formatDates(challenge)}`;
+  if (me.total >= target) return `${formatAmount(me.total, kind)} · Target reached`;
+  return `${formatCount(me.total)} of ${formatAmount(target, kind)}`;
+}
+
 export function describeStanding({ me, participants, phase }: Challenge): string {
   if (!me || phase === 'upcoming') return plural(participants, 'member');
   return me.rank === null

@@ -13,6 +13,8 @@ export const noticeSchema = z.object({
   place: z.string(),
   /** The member's own text, when a decision is about it. */
   text: z.string().nullable(),
+  /** Where they can still read and delete it. */
+  postId: z.string().nullable(),
   decision: decisionSchema.nullable(),
   report: reportSchema.pick({ reason: true, state: true }).nullable(),
 });

@@ -28,6 +28,10 @@ export async function listNotices(
   let query = db
     .selectFrom('moderationNotices as notices')
     .innerJoin('cases', 'cases.id', 'notices.caseId')
+    .leftJoin('posts', (join) =>
+      join.onRef('posts.id', '=', 'cases.postId').on('deletedAt', 'is', null),
+    )
+    .select('posts.id as postId')
     .select(['notices.id', 'kind', 'aboutId', 'sentAt', 'isRead', 'subject', 'place', 'evidence'])
     .select(({ selectFrom }) =>
       jsonObjectFrom(
@@ -46,10 +50,11 @@ export async function listNotices(
   const decisions = await logEntries(db)
     .where(sql<boolean>`id = any(${rows.map(({ aboutId }) => aboutId)})`)
     .execute();
-  const notices = rows.map(({ aboutId, evidence, ...notice }) => {
+  const notices = rows.map(({ aboutId, evidence, postId, ...notice }) => {
     const decision = decisions.find(({ id }) => id === aboutId) ?? null;
     const isAboutText = decision?.action === 'hide' || decision?.action === 'remove';
-    return { ...notice, decision, text: isAboutText ? evidence : null };
+    const post = isAboutText ? { text: evidence, postId } : { text: null, postId: null };
+    return { ...notice, ...post, decision };
   });
   return toPage(notices, limit, ({ sentAt, id }) => ({ at: sentAt, id }));
 }

@@ -51,6 +51,16 @@ test('a mute that begins while I write refuses the post, says until when, and ke
   expect((await field('Your post')).props.value).toBe('More tea');
 });
 
+test('leaving a circle closes its feed', async () => {
+  await openFeedAs('reader');
+
+  await tap('Leave circle');
+  await tap('Leave');
+
+  await expectToSee('Join circle');
+  expect(isShown('Buy my tea')).toBe(false);
+});
+
 test('a comment shows under its post', async () => {
   await openFeedAs('reader');
 
@@ -121,6 +131,16 @@ test('an author can appeal once', async () => {
 
   await expectToSee('Your appeal is waiting for a moderator.');
   expect(isShown('Appeal')).toBe(false);
+});
+
+test('an author reaches their hidden post from Updates', async () => {
+  const { circle, author, post } = await circleWithPost(server);
+  await circle.hide(post);
+  await phone.openAs(author, '/community/updates');
+
+  await tap('Open the post');
+
+  await expectToSee(/Only its author and moderators/);
 });
 
 test('granting an appeal restores the post', async () => {
