@@ -2,6 +2,7 @@ import { updateChallengeTotals } from '@/server/challenges/steps';
 import type { Db } from '@/server/database/connect';
 import type { EntryChanges } from '@/server/entries/changes';
 import { updateFlags } from '@/server/flags/update';
+import { deletePhotosOfRemovedEntries } from '@/server/photos/store';
 
 /** All that depends on entries, brought up to date in the transaction that changed them. */
 export async function followEntryChanges(
@@ -12,4 +13,5 @@ export async function followEntryChanges(
 ): Promise<void> {
   await updateFlags(trx, userId, changes, now);
   await updateChallengeTotals(trx, userId, changes, now);
+  await deletePhotosOfRemovedEntries(trx, userId, changes);
 }

@@ -5,6 +5,7 @@ import { ProfileSwitch } from '@/components/settings/ProfileSwitch';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
+import { LocationSwitch } from '@/components/challenges/LocationSwitch';
 
 export default function PrivacyRoute(): ReactNode {
   return (
@@ -17,12 +18,7 @@ export default function PrivacyRoute(): ReactNode {
           title="Share with the AI"
           detail="Lets it read your notes, photos and recordings, and coach you from your week’s logs."
         />
-        <ProfileSwitch
-          name="locationOptIn"
-          icon="location-outline"
-          title="Use my location"
-          detail="Finds local challenges. Your position never leaves this phone."
-        />
+        <LocationSwitch />
       </Card>
       <Card isList>
         <ListRow

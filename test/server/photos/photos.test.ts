@@ -94,3 +94,11 @@ test('a photo that an entry shows is not deleted', async () => {
 
   expect(await statusFor(member, photoUrl)).toBe(200);
 });
+
+test('a photo is deleted with its entry', async () => {
+  const { member, photoUrl, entry } = await loggedPhoto();
+
+  await member.delete(`/v1/entries/${entry.id}`);
+
+  expect(await statusFor(member, photoUrl)).toBe(404);
+});
