@@ -80,7 +80,9 @@ const RULES: Rule[] = [
   rule(`(${DECIMAL}) ?(?:k|thousand)(?= steps)|(?<=steps:? )(${DECIMAL}) ?k`, (before, after) => ({
     figure: String(Math.round(amount(before ?? after) * 1000)),
   })),
-  rule('(\\d{1,2} \\d{3}(?= steps)|\\d+(?:[.,]\\d+)*)', (figure) => ({ figure })),
+  rule('(\\d{1,2} \\d{3}(?= steps)|(?<=steps:? )\\d{1,2} \\d{3}|\\d+(?:[.,]\\d+)*)', (figure) => ({
+    figure,
+  })),
   ...words('context', CONTEXTS),
   ...words('activity', ACTIVITIES),
   ...words('subject', SUBJECTS),

@@ -42,6 +42,7 @@ const UNDERSTOOD = [
   ['10 000 steps today', activity('steps', 0, 10_000)],
   ['took 6000 steps', activity('steps', 0, 6000)],
   ['8k steps', activity('steps', 0, 8000)],
+  ['steps 10 000', activity('steps', 0, 10_000)],
   ['Steps: 8.5k', activity('steps', 0, 8500)],
   ['bg 110, 82 kg and 8k steps', glucose(110), vital('weight', 82), activity('steps', 0, 8000)],
   ['bg 110\nweight 82kg', glucose(110), vital('weight', 82)],
