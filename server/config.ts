@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { z } from 'zod';
 import { aiSettingsSchema } from '@/server/ai/openAiCompatible';
+import { relaySettingsSchema } from '@/server/calls/relay';
 
 export const databaseSettingsSchema = z.object({
   DATABASE_URL: z
@@ -55,7 +56,8 @@ const operatorSettingsSchema = z.object({
 export const configSchema = databaseSettingsSchema
   .and(operatorSettingsSchema)
   .and(transportSettingsSchema)
-  .and(aiSettingsSchema);
+  .and(aiSettingsSchema)
+  .and(relaySettingsSchema);
 export type Config = z.infer<typeof configSchema>;
 
 /** Throws one message that names every setting that is missing or wrong. A blank one is unset. */

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { openIdProvider } from '@/server/accounts/identity';
 import { aiFromSettings } from '@/server/ai/openAiCompatible';
 import { buildServer } from '@/server/app';
+import { relayFromSettings } from '@/server/calls/relay';
 import { runCommand } from '@/server/command';
 import { configSchema, readSettings } from '@/server/config';
 import { connect } from '@/server/database/connect';
@@ -21,6 +22,7 @@ runCommand(async () => {
     contactEmail: config.CONTACT_EMAIL,
     ai: aiFromSettings(config),
     purchaseVerifier: null,
+    relay: relayFromSettings(config),
   };
 
   await migrate(services.db).catch((error: NodeJS.ErrnoException) => {

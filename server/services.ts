@@ -1,4 +1,5 @@
 import type { IdentityProvider } from '@/server/accounts/identity';
+import type { Relay } from '@/server/calls/relay';
 import type { Db } from '@/server/database/connect';
 import type { ServerParts } from '@/wiring/logging/server-types';
 import type { PurchaseVerifier } from '@/server/billing/verifier';
@@ -14,4 +15,6 @@ export interface ServerServices extends ServerParts {
   contactEmail: string;
   /** Null where there is no store adapter. No proof is accepted then. */
   purchaseVerifier: PurchaseVerifier | null;
+  /** Null where the operator runs none. Calls are refused then, since they would show addresses. */
+  relay: Relay | null;
 }

@@ -1,10 +1,14 @@
 import { retireCoach } from '@/server/coaches/applications';
 import { leaveCommunity } from '@/server/community/leave';
+import { cancelConsultsAs, clearCoachCalendar } from '@/server/consults/cancel';
 import type { Db } from '@/server/database/connect';
 
-/** Does at once whatever anyone could notice. The purge job removes the rest. */
-export async function requestDeletion(db: Db, userId: string, now: Date): Promise<void> {
-  await db.transaction().execute(async (trx) => {
+/**
+ * Does at once whatever anyone could notice. The purge job removes the rest.
+ * Gives those who have lost a consult.
+ */
+export async function requestDeletion(db: Db, userId: string, now: Date): Promise<string[]> {
+  return db.transaction().execute(async (trx) => {
     await trx
       .updateTable('users')
       .set({
@@ -24,5 +28,9 @@ export async function requestDeletion(db: Db, userId: string, now: Date): Promis
     await trx.deleteFrom('assignments').where('memberId', '=', userId).execute();
     await retireCoach(trx, userId);
     await leaveCommunity(trx, userId, now);
+    return [
+      ...(await cancelConsultsAs(trx, 'member', userId, now)),
+      ...(await clearCoachCalendar(trx, userId, now)),
+    ];
   });
 }

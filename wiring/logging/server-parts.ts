@@ -1,10 +1,10 @@
 import { devAi } from '@/dev/ai';
+import { directCalls } from '@/dev/standIns/relay';
 import { createFakeAi } from '@/test/support/fakeAi';
-import type { ServerParts } from '@/wiring/logging/server-types';
 
-export function devServerParts(): ServerParts {
-  return { ai: devAi() };
+export function devServerParts() {
+  return { ai: devAi(), relay: directCalls };
 }
 export function testServerParts() {
-  return { ai: createFakeAi() };
+  return { ai: createFakeAi(), relay: directCalls };
 }

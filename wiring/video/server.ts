@@ -1,9 +1,11 @@
+import { callRoutes } from '@/server/calls/routes';
+import { callSignalling } from '@/server/calls/signalling';
+import { consultRoutes } from '@/server/consults/routes';
+import { consults } from '@/server/database/migrations/14-consults';
 import type { Job } from '@/server/jobs/job';
-import type { SocketFeature } from '@/server/realtime/events';
-import type { Api } from '@/server/http/api';
-import type { ServerServices } from '@/server/services';
+import { liveSessionRoutes } from '@/server/liveSessions/routes';
 
-export const migrations: Record<string, string> = {};
-export const routes: ((api: Api, services: ServerServices) => void)[] = [];
-export const sockets: SocketFeature[] = [];
+export const migrations: Record<string, string> = { '14-consults': consults };
+export const routes = [consultRoutes, liveSessionRoutes, callRoutes];
+export const sockets = [callSignalling];
 export const jobs: Job[] = [];

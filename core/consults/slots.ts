@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import { coachSchema } from '@/core/coaches/coach';
+import { CONSULT_MINUTES, isTooSoonToBook } from '@/core/consults/consult';
+import {
+  type HoursRange,
+  minutesOf,
+  overlap,
+  type Span,
+  spanFrom,
+  spanOn,
+} from '@/core/consults/hours';
+import { eachDay, localDay, MINUTE_MS, shiftDay, shiftInstant } from '@/core/time';
+import { formatDay } from '@/core/wording';
+
+export const BOOKABLE_DAYS = 14;
+
+const slotSchema = z.object({ coachId: z.string(), start: z.string() });
+export type Slot = z.infer<typeof slotSchema>;
+
+export const openingsSchema = z.object({
+  slots: z.array(slotSchema),
+  coaches: z.array(coachSchema),
+});
+export type Openings = z.infer<typeof openingsSchema>;
+
+/** Counted in real time, so the night that clocks change has no slot twice. */
+function slotsWithin(span: Span): Span[] {
+  return Array.from({ length: Math.floor(minutesOf(span) / CONSULT_MINUTES) }, (_, index) =>
+    spanFrom(shiftInstant(span.start, index * CONSULT_MINUTES * MINUTE_MS), CONSULT_MINUTES),
+  );
+}
+
+/** The starts that can be booked now, from weekly hours in the coach's own zone. */
+export function freeStarts(hours: HoursRange[], zone: string, busy: Span[], now: Date): string[] {
+  const today = localDay(now, zone);
+  const starts = eachDay(today, shiftDay(today, BOOKABLE_DAYS))
+    .flatMap((day) => {
+      const weekday = formatDay(day, 'EEEE');
+      return hours
+        .filter((range) => range.weekday === weekday)
+        .map((range) => spanOn(day, range, zone));
+    })
+    .flatMap(slotsWithin)
+    .filter(
+      (slot) => !isTooSoonToBook(slot.start, now) && !busy.some((span) => overlap(span, slot)),
+    )
+    .map((slot) => slot.start);
+  // A range that ends in the hour which clocks skip runs on into the next range.
+  return [...new Set(starts)];
+}
