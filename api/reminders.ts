@@ -1,10 +1,12 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useDeferredValue, useMemo } from 'react';
+import { useConsults } from '@/api/consults';
 import { useMe } from '@/api/me';
 import { useMedicineLog } from '@/api/medicines';
 import type { Write } from '@/api/requests';
 import { useLocalDay } from '@/context/clock';
 import { useServices } from '@/context/services';
+import { consultReminders } from '@/core/consults/consult';
 import { doseReminders, loggingReminders, type Reminder } from '@/core/reminders/reminder';
 import type { PushPermission } from '@/services/push';
 
@@ -31,8 +33,13 @@ export function useReminders(): Reminder[] {
   const today = useLocalDay(timezone);
   // Deferred, so that a dose shows as marked before its reminders are planned.
   const log = useDeferredValue(useMedicineLog(today));
+  const consults = useConsults().data;
   return useMemo(
-    () => [...doseReminders(log, today), ...loggingReminders(reminderTimes, today, timezone)],
-    [log, reminderTimes, today, timezone],
+    () => [
+      ...doseReminders(log, today),
+      ...loggingReminders(reminderTimes, today, timezone),
+      ...consultReminders(consults ?? []),
+    ],
+    [log, consults, reminderTimes, today, timezone],
   );
 }

@@ -1,1 +1,5 @@
-export interface Services {}
+import type { Calling } from '@/services/calling';
+
+export interface Services {
+  calling: Calling;
+}

@@ -1,11 +1,4 @@
-import type { ReactNode } from 'react';
+export { CoachCalendar } from '@/components/consults/CoachCalendar';
+export { ConsultNotices as TodayTop } from '@/components/consults/ConsultNotices';
+export { MyConsults } from '@/components/consults/MyConsults';
 export function useBackgroundWork(): void {}
-export function TodayTop(): ReactNode {
-  return null;
-}
-export function MyConsults(): ReactNode {
-  return null;
-}
-export function CoachCalendar(): ReactNode {
-  return null;
-}

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { ChallengeList } from '@/components/challenges/ChallengeList';
 import { CircleList } from '@/components/circles/CircleList';
 import { UnreadUpdates } from '@/components/community/notices';
+import { SessionList } from '@/components/liveSessions/SessionList';
 import { TabScreen } from '@/components/navigation/TabScreen';
 import { IconButton } from '@/components/ui/Button';
 import { Row } from '@/components/ui/layout';
@@ -10,6 +11,7 @@ import { Segments } from '@/components/ui/Segments';
 
 const VIEWS: Record<string, ReactNode> = {
   Challenges: <ChallengeList />,
+  'Live sessions': <SessionList />,
   Circles: <CircleList />,
 };
 const SEGMENTS = Object.fromEntries(Object.keys(VIEWS).map((label) => [label, label]));

@@ -1,0 +1,1 @@
+export { BookConsult as default } from '@/components/consults/BookConsult';

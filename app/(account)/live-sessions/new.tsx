@@ -1,0 +1,1 @@
+export { SessionForm as default } from '@/components/liveSessions/SessionForm';

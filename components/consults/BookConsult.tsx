@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useOpenings } from '@/api/consults';
+import { useMe } from '@/api/me';
+import { WithCalls } from '@/components/calls/WithCalls';
+import { BookingSheet } from '@/components/consults/BookingSheet';
+import { type ChosenSlot, SlotPicker } from '@/components/consults/SlotPicker';
+import { Loaded } from '@/components/ui/Loaded';
+import { Notice, OfflineNotice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { Segments } from '@/components/ui/Segments';
+import { type Specialty, SPECIALTY_LABELS } from '@/core/coaches/coach';
+
+const openPaywall = (): void => router.push('/paywall');
+
+export function BookConsult(): ReactNode {
+  const isPremium = useMe().plan === 'premium';
+  const [specialty, setSpecialty] = useState<Specialty>('doctor');
+  const [chosen, setChosen] = useState<ChosenSlot>();
+  const query = useOpenings(specialty);
+  return (
+    <Screen title="Book consult" leave="close">
+      <WithCalls>
+        {!isPremium && (
+          <Notice
+            tone="warning"
+            icon="star"
+            text="Consults are part of Premium."
+            action={{ label: 'See Premium', onPress: openPaywall }}
+          />
+        )}
+        {query.data && <OfflineNotice text="Reconnect to book one of these times." />}
+        <Segments options={SPECIALTY_LABELS} value={specialty} onChange={setSpecialty} />
+        <Loaded query={query}>
+          {(openings) => (
+            <SlotPicker openings={openings} onChoose={isPremium ? setChosen : openPaywall} />
+          )}
+        </Loaded>
+      </WithCalls>
+      {chosen && <BookingSheet {...chosen} onClose={() => setChosen(undefined)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ComponentType, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { mediaDevices, type MediaStream, RTCPeerConnection, RTCView } from 'react-native-webrtc';
+import type { CallMedia, Stream } from '@/core/calls/media';
+
+export interface VideoProps {
+  stream: Stream;
+  /** The person's own picture, which lies over the other's. */
+  isOwn?: boolean;
+  isMirrored?: boolean;
+}
+
+export interface Calling extends CallMedia {
+  /** Fills its parent. */
+  Video: ComponentType<VideoProps>;
+}
+
+function Video({ stream, isOwn, isMirrored }: VideoProps): ReactNode {
+  return (
+    <RTCView
+      streamURL={(stream as MediaStream).toURL()}
+      objectFit="cover"
+      mirror={isMirrored}
+      zOrder={isOwn ? 1 : 0}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+export const phoneCalling: Calling = {
+  enterCallMode: () => () => {},
+  openCamera: (constraints) => mediaDevices.getUserMedia(constraints),
+  // Stopping the tracks would only pause them.
+  closeCamera: (stream: MediaStream) => stream.release(),
+  createConnection: (settings) => new RTCPeerConnection(settings),
+  Video,
+};

@@ -1,0 +1,8 @@
+import { type Consult, consultSchema } from '@/core/consults/consult';
+import type { ShelfSpec } from '@/storage/accountStorage';
+
+export const CONSULTS: ShelfSpec<Consult> = {
+  name: 'consults',
+  holds: 'copies',
+  schema: consultSchema,
+};
