@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { applicationSchema, approvalSchema, rosterCoachSchema } from '@/core/coaches/coach';
+import { CALENDAR } from '@/core/consults/consult';
 import {
   applyToCoach,
   decideApplication,
@@ -49,7 +50,8 @@ export function applicationRoutes(api: Api, { db, now }: ServerServices): void {
       response: { 200: doneSchema },
     },
     handler: async ({ params, body }) => {
-      await decideApplication(db, params.id, body.isApproved);
+      const memberIds = await decideApplication(db, params.id, body.isApproved, now());
+      announceChange(api.io, [params.id, ...memberIds], CALENDAR);
       announceChange(api.io, [params.id], 'me');
       return {};
     },

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Application, Approval, RosterCoach } from '@/core/coaches/coach';
+import { clearCoachCalendar } from '@/server/consults/cancel';
 import type { Db } from '@/server/database/connect';
 import { notFound, Refusal } from '@/server/http/refusal';
 
@@ -57,8 +58,11 @@ export function listRoster(db: Db): Promise<RosterCoach[]> {
     .execute();
 }
 
-/** Takes away coach mode, and with it every assignment. Their members wait for another coach. */
-export async function retireCoach(trx: Db, coachId: string): Promise<void> {
+/**
+ * Takes away coach mode, and with it every assignment and the calendar. Their members wait for
+ * another coach. Gives those who have lost a consult.
+ */
+export async function retireCoach(trx: Db, coachId: string, now: Date): Promise<string[]> {
   await trx
     .updateTable('coachProfiles')
     .set({ approval: 'declined' })
@@ -71,16 +75,19 @@ export async function retireCoach(trx: Db, coachId: string): Promise<void> {
     .where('role', '=', 'coach')
     .execute();
   await trx.deleteFrom('assignments').where('coachId', '=', coachId).execute();
+  return clearCoachCalendar(trx, coachId, now);
 }
 
+/** Gives the members who have lost a consult. */
 export async function decideApplication(
   db: Db,
   userId: string,
   isApproved: boolean,
-): Promise<void> {
-  await db.transaction().execute(async (trx) => {
+  now: Date,
+): Promise<string[]> {
+  return db.transaction().execute(async (trx) => {
     if (!(await findApplication(trx, userId))) throw notFound('application');
-    if (!isApproved) return retireCoach(trx, userId);
+    if (!isApproved) return retireCoach(trx, userId, now);
     await trx
       .updateTable('coachProfiles')
       .set({ approval: 'approved' })
@@ -92,5 +99,6 @@ export async function decideApplication(
       .where('id', '=', userId)
       .where('role', '=', 'member')
       .execute();
+    return [];
   });
 }

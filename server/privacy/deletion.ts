@@ -1,6 +1,6 @@
 import { retireCoach } from '@/server/coaches/applications';
 import { leaveCommunity } from '@/server/community/leave';
-import { cancelConsultsAs, clearCoachCalendar } from '@/server/consults/cancel';
+import { cancelConsultsAs } from '@/server/consults/cancel';
 import type { Db } from '@/server/database/connect';
 
 /**
@@ -26,11 +26,9 @@ export async function requestDeletion(db: Db, userId: string, now: Date): Promis
     await trx.deleteFrom('subscriptions').where('userId', '=', userId).execute();
 
     await trx.deleteFrom('assignments').where('memberId', '=', userId).execute();
-    await retireCoach(trx, userId);
+    const coachIds = await cancelConsultsAs(trx, 'member', userId, now);
+    const memberIds = await retireCoach(trx, userId, now);
     await leaveCommunity(trx, userId, now);
-    return [
-      ...(await cancelConsultsAs(trx, 'member', userId, now)),
-      ...(await clearCoachCalendar(trx, userId, now)),
-    ];
+    return [...coachIds, ...memberIds];
   });
 }

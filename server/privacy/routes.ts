@@ -1,11 +1,12 @@
 import { Readable } from 'node:stream';
 import type { FastifyReply } from 'fastify';
 import { deletionSchema } from '@/core/accounts/deletion';
+import { CALENDAR } from '@/core/consults/consult';
 import { type Api, doneSchema } from '@/server/http/api';
 import { requestDeletion } from '@/server/privacy/deletion';
 import { exportAsCsv } from '@/server/privacy/exportCsv';
 import { exportAsJson } from '@/server/privacy/exportJson';
-import { userRoom } from '@/server/realtime/rooms';
+import { announceChange, userRoom } from '@/server/realtime/rooms';
 import type { ServerServices } from '@/server/services';
 
 function stream(reply: FastifyReply, type: string, pieces: AsyncGenerator<string>): FastifyReply {
@@ -31,7 +32,8 @@ export function privacyRoutes(api: Api, { db, now }: ServerServices): void {
       response: { 200: doneSchema },
     },
     handler: async ({ user }) => {
-      await requestDeletion(db, user.id, now());
+      const othersAffected = await requestDeletion(db, user.id, now());
+      announceChange(api.io, othersAffected, CALENDAR);
       api.io.in(userRoom(user.id)).disconnectSockets(true);
       return {};
     },

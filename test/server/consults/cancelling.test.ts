@@ -13,6 +13,8 @@ import { nextEvent, openSocket } from '@/test/support/sockets';
 const server = setUpServer();
 const cancel = (person, { id }) => person.post(`/v1/consults/${id}/cancel`, {});
 const deleteAccount = (person) => person.delete('/v1/me', { data: { confirmation: 'DELETE' } });
+const withdraw = async ({ id }) =>
+  (await server.admin()).put(`/v1/coaches/${id}/approval`, { isApproved: false });
 
 test.each([
   [12, 'booked'],
@@ -53,16 +55,28 @@ test("deleting a member's account cancels their consult and frees its slot, howe
   expect(await startsSeenBy(await server.member())).toContain(consult.start);
 });
 
-test.each([['deleting their account', deleteAccount]])(
-  "%s clears a coach's consults, sessions and hours",
-  async (_name, retire) => {
-    const { member, coach } = await bookedConsult(server);
-    await coach.post('/v1/live-sessions', { title: 'Yoga', start: hoursAhead(24) });
+test.each([
+  ['withdrawing their approval', withdraw],
+  ['deleting their account', deleteAccount],
+])("%s clears a coach's consults, sessions and hours", async (_name, retire) => {
+  const { member, coach } = await bookedConsult(server);
+  await coach.post('/v1/live-sessions', { title: 'Yoga', start: hoursAhead(24) });
 
-    await retire(coach);
+  await retire(coach);
 
-    expect(await consultsOf(member)).toMatchObject([{ state: 'cancelled', cancelledBy: 'coach' }]);
-    expect(await sessionsSeenBy(member)).toEqual([]);
-    expect(await server.db.selectFrom('coachHours').selectAll().execute()).toEqual([]);
-  },
-);
+  expect(await consultsOf(member)).toMatchObject([{ state: 'cancelled', cancelledBy: 'coach' }]);
+  expect(await sessionsSeenBy(member)).toEqual([]);
+  expect(await server.db.selectFrom('coachHours').selectAll().execute()).toEqual([]);
+});
+
+test.each([
+  ['withdrawing an approval', withdraw],
+  ['deleting an account', deleteAccount],
+])('%s tells whoever loses a consult', async (_name, retire) => {
+  const { member, coach } = await bookedConsult(server);
+  const told = nextEvent(await openSocket(server, member), 'changed');
+
+  await retire(coach);
+
+  expect(await told).toBe('calendar');
+});
