@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useMyCoaches } from '@/api/coaches';
 import { useMe } from '@/api/me';
-import { Avatar } from '@/components/ui/Avatar';
+import { useConversations } from '@/api/chat';
+import { ConversationRow } from '@/components/chat/ConversationRow';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Loaded } from '@/components/ui/Loaded';
@@ -29,20 +30,24 @@ function NoCoachRow(): ReactNode {
   );
 }
 
+/** Also lists a former coach, whose messages can still be read. */
 export function MyCoaches(): ReactNode {
+  const coaches = useMyCoaches().data?.coaches;
+
+  function describe(coachId: string): string {
+    const coach = coaches?.find(({ id }) => id === coachId);
+    if (coach) return titleOf(coach);
+    return coaches ? 'No longer assigned' : 'Coach';
+  }
+
   return (
     <Section title="Your coaches">
-      <Loaded query={useMyCoaches()}>
-        {({ coaches }) => (
+      <Loaded query={useConversations()}>
+        {(conversations) => (
           <Card isList>
-            {coaches.length === 0 && <NoCoachRow />}
-            {coaches.map((coach) => (
-              <ListRow
-                key={coach.id}
-                title={coach.name}
-                detail={titleOf(coach)}
-                leading={<Avatar name={coach.name} />}
-              />
+            {(coaches ?? conversations).length === 0 && <NoCoachRow />}
+            {conversations.map((each) => (
+              <ConversationRow key={each.id} conversation={each} about={describe(each.otherId)} />
             ))}
           </Card>
         )}

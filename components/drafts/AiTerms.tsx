@@ -8,8 +8,13 @@ export function AiTerms(): ReactNode {
     <Card isList>
       <ListRow
         icon="sparkles-outline"
-        title="What the AI gets"
+        title="To read a log, the AI gets"
         detail="The text, photo or recording, and your list of medicines. Not your name."
+      />
+      <ListRow
+        icon="chatbubbles-outline"
+        title="To coach you, it gets"
+        detail="What you write to it, your conditions and goals, and each day a summary of your last 7 days."
       />
       <ListRow
         icon="checkmark-done-outline"

@@ -1,7 +1,7 @@
 import OpenAI, { toFile } from 'openai';
 import { z } from 'zod';
 import type { AiClient } from '@/server/ai/client';
-import { MEAL_PROMPT, textPrompt } from '@/server/ai/prompts';
+import { MEAL_PROMPT, nudgePrompt, replyPrompt, textPrompt } from '@/server/ai/prompts';
 
 const MAX_ANSWER_TOKENS = 1500;
 
@@ -84,6 +84,28 @@ export function aiFromSettings(settings: AiSettings): AiClient | null {
         },
       ];
       return askForJson(AI_VISION_MODEL ?? AI_MODEL, [{ role: 'user', content }], signal);
+    },
+
+    writeNudge: (request, signal) =>
+      askForJson(AI_MODEL, [{ role: 'user', content: nudgePrompt(request) }], signal),
+
+    reply: ({ week, history, text }, signal) => {
+      const earlier = history.flatMap((exchange): OpenAI.ChatCompletionMessageParam[] => [
+        { role: 'user', content: exchange.text },
+        {
+          role: 'assistant',
+          content: JSON.stringify({ text: exchange.reply, isAboutMedicines: false }),
+        },
+      ]);
+      return askForJson(
+        AI_MODEL,
+        [
+          { role: 'system', content: replyPrompt(week) },
+          ...earlier,
+          { role: 'user', content: text },
+        ],
+        signal,
+      );
     },
 
     transcribe: async (wav, signal) => {

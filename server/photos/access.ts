@@ -20,6 +20,19 @@ export async function isOnAnEntry(db: Db, { ownerId, id }: PhotoKey): Promise<bo
   return entry !== undefined;
 }
 
+/** Those who were sent the photo in a chat. */
+export async function recipientsOf(db: Db, { ownerId, id }: PhotoKey): Promise<string[]> {
+  const messages = await db
+    .selectFrom('messages')
+    .innerJoin('users', 'users.id', 'senderId')
+    .select('recipientId')
+    .distinct()
+    .where('imageUrl', '=', photoUrlOf(ownerId, id))
+    .where('deletedRequestedAt', 'is', null)
+    .execute();
+  return messages.map(({ recipientId }) => recipientId);
+}
+
 async function mayReadLogs(db: Db, viewer: UserRow, memberId: string): Promise<boolean> {
   try {
     await readableMember(db, viewer, memberId);
@@ -33,5 +46,6 @@ async function mayReadLogs(db: Db, viewer: UserRow, memberId: string): Promise<b
 /** The one rule for photos: their owner sees them, and so does whoever may see what shows them. */
 export async function maySeePhoto(db: Db, viewer: UserRow, photo: PhotoKey): Promise<boolean> {
   if (viewer.id === photo.ownerId) return true;
+  if ((await recipientsOf(db, photo)).includes(viewer.id)) return true;
   return (await mayReadLogs(db, viewer, photo.ownerId)) && isOnAnEntry(db, photo);
 }

@@ -27,7 +27,7 @@ export function photoRoutes(api: Api, { db, now }: ServerServices): void {
 
   api.delete('/v1/photos/:id', {
     schema: {
-      summary: 'Delete a photo, unless an entry shows it',
+      summary: 'Delete a photo, unless an entry or a message shows it',
       params: idParamsSchema,
       response: { 200: doneSchema },
     },

@@ -4,7 +4,7 @@ import { DAY_MS, shiftInstant } from '@/core/time';
 import type { Db } from '@/server/database/connect';
 import type { EntryChanges } from '@/server/entries/changes';
 import { notFound, Refusal } from '@/server/http/refusal';
-import { isOnAnEntry, type PhotoKey } from '@/server/photos/access';
+import { isOnAnEntry, type PhotoKey, recipientsOf } from '@/server/photos/access';
 
 const MAX_PHOTOS_A_DAY = 200;
 
@@ -46,7 +46,7 @@ export async function readPhoto(db: Db, { ownerId, id }: PhotoKey): Promise<Buff
 }
 
 export async function deletePhotoIfUnused(db: Db, photo: PhotoKey): Promise<void> {
-  if (await isOnAnEntry(db, photo)) return;
+  if ((await isOnAnEntry(db, photo)) || (await recipientsOf(db, photo)).length > 0) return;
   await db
     .deleteFrom('photos')
     .where('userId', '=', photo.ownerId)

@@ -1,9 +1,11 @@
-import type { Job } from '@/server/jobs/job';
-import type { SocketFeature } from '@/server/realtime/events';
-import type { Api } from '@/server/http/api';
-import type { ServerServices } from '@/server/services';
+import { deliverNudgesJob, writeNudgesJob } from '@/server/aiCoach/jobs';
+import { aiCoachRoutes } from '@/server/aiCoach/routes';
+import { chatRoutes } from '@/server/chat/routes';
+import { chatSockets } from '@/server/chat/sockets';
+import { chat } from '@/server/database/migrations/16-chat';
+import { aiCoach } from '@/server/database/migrations/17-ai-coach';
 
-export const migrations: Record<string, string> = {};
-export const routes: ((api: Api, services: ServerServices) => void)[] = [];
-export const sockets: SocketFeature[] = [];
-export const jobs: Job[] = [];
+export const migrations = { '16-chat': chat, '17-ai-coach': aiCoach };
+export const routes = [chatRoutes, aiCoachRoutes];
+export const sockets = [chatSockets];
+export const jobs = [deliverNudgesJob, writeNudgesJob];

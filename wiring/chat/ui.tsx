@@ -1,17 +1,6 @@
-import type { ReactNode } from 'react';
-export function useBackgroundWork(): void {}
-export function TodayNudge(): ReactNode {
-  return null;
-}
-export function AiCoachCard(): ReactNode {
-  return null;
-}
-export function CoachChats(): ReactNode {
-  return null;
-}
-export function AdminRows(): ReactNode {
-  return null;
-}
-export function useUnreadCount(): number {
-  return 0;
-}
+export { useChatDelivery as useBackgroundWork } from '@/api/chatOutbox';
+export { useUnreadCount } from '@/api/chat';
+export { AiCoachCard } from '@/components/aiCoach/AiCoachCard';
+export { ReportedRepliesRow as AdminRows } from '@/components/aiCoach/ReportedReplies';
+export { TodayNudge } from '@/components/aiCoach/TodayNudge';
+export { CoachChats } from '@/components/chat/CoachChats';

@@ -126,3 +126,13 @@ test.each([{}, { AI_BASE_URL: '' }])('the settings %j give no AI', (settings) =>
 test('an address without a model is refused', () => {
   expect(aiSettingsSchema.safeParse({ AI_BASE_URL: ai.url }).error.message).toMatch('set AI_MODEL');
 });
+
+test("a message to the AI coach goes as the user's turn, and comes back as its reply", async () => {
+  ai.respond = completion(JSON.stringify({ text: 'Try eggs.', isAboutMedicines: false }));
+  const question = { id: randomUUID(), text: 'Breakfast ideas?' };
+
+  const { data } = await (await consenting()).post('/v1/ai-coach/messages', question);
+
+  expect(data.reply).toBe('Try eggs.');
+  expect(ai.requests[0].body).toContain('{"role":"user","content":"Breakfast ideas?"}');
+});

@@ -1,0 +1,1 @@
+export { AiCoachChat as default } from '@/components/aiCoach/AiCoachChat';
