@@ -1,5 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import InCallManager from 'react-native-incall-manager';
 import { mediaDevices, type MediaStream, RTCPeerConnection, RTCView } from 'react-native-webrtc';
 import type { CallMedia, Stream } from '@/core/calls/media';
 
@@ -28,7 +29,11 @@ function Video({ stream, isOwn, isMirrored }: VideoProps): ReactNode {
 }
 
 export const phoneCalling: Calling = {
-  enterCallMode: () => () => {},
+  // Sends the sound to the speaker or a headset, and keeps the screen on.
+  enterCallMode() {
+    InCallManager.start({ media: 'video' });
+    return () => InCallManager.stop();
+  },
   openCamera: (constraints) => mediaDevices.getUserMedia(constraints),
   // Stopping the tracks would only pause them.
   closeCamera: (stream: MediaStream) => stream.release(),
