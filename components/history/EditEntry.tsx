@@ -3,6 +3,7 @@ import { useUnsentChanges } from '@/api/entries';
 import { EntryForm } from '@/components/entries/EntryForm';
 import { useLogEntry } from '@/components/entries/useLogEntry';
 import { DeleteEntryButton } from '@/components/history/DeleteEntryButton';
+import { MealResponseCard } from '@/components/trends/MealResponse';
 import { Notice } from '@/components/ui/Notice';
 import type { Entry } from '@/core/entries/entry';
 
@@ -23,7 +24,9 @@ export function EditEntry({ entry }: { entry: Entry }): ReactNode {
             title="This entry was not accepted"
             text={`${refusal} Correct it and save again.`}
           />
-        ) : null
+        ) : (
+          entry.type === 'meal' && <MealResponseCard mealId={entry.id} />
+        )
       }
     />
   );

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { lookOf } from '@/components/entries/looks';
 import { RangeTag } from '@/components/entries/RangeTag';
 import { Card } from '@/components/ui/Card';
@@ -6,6 +7,7 @@ import { Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/theme';
 import type { Person } from '@/core/accounts/user';
 import { describeEntry } from '@/core/entries/describe';
 import type { ShownEntry } from '@/core/entries/outbox';
@@ -15,9 +17,11 @@ interface EntryRowProps {
   entry: ShownEntry;
   person: Pick<Person, 'timezone' | 'glucoseUnit'>;
   onPress?: () => void;
+  /** Under the row, across the whole card. */
+  footer?: ReactNode;
 }
 
-export function EntryRow({ entry, person, onPress }: EntryRowProps): ReactNode {
+export function EntryRow({ entry, person, onPress, footer }: EntryRowProps): ReactNode {
   const { headline, subject } = describeEntry(entry, person.glucoseUnit);
   const isDayTotal = entry.deviceRecordId?.startsWith('steps:');
   const when = isDayTotal ? 'All day' : formatTime(entry.takenAt, person.timezone);
@@ -51,6 +55,7 @@ export function EntryRow({ entry, person, onPress }: EntryRowProps): ReactNode {
           </>
         )}
       </ListRow>
+      {footer ? <View style={{ paddingBottom: space.sm }}>{footer}</View> : null}
     </Card>
   );
 }

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useMe } from '@/api/me';
 import { RangeTag } from '@/components/entries/RangeTag';
+import { openTrend } from '@/components/trends/links';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/layout';
+import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { radii, space } from '@/constants/theme';
 import { themedStyles, useTheme } from '@/context/appearance';
@@ -11,6 +14,7 @@ import { CONTEXT_LABELS, describeReading } from '@/core/entries/describe';
 import type { EntryOf } from '@/core/entries/entry';
 import { IN_RANGE_UP_TO_MGDL, LOW_BELOW_MGDL, VERY_HIGH_ABOVE_MGDL } from '@/core/glucose/ranges';
 import { glucoseNumber, type GlucoseUnit } from '@/core/glucose/units';
+import { localDay } from '@/core/time';
 import { describeAge } from '@/core/wording';
 
 const SCALE_FROM_MGDL = 40;
@@ -44,23 +48,26 @@ export function LatestGlucose({
   unit: GlucoseUnit;
 }): ReactNode {
   const styles = useStyles();
+  const day = localDay(reading.takenAt, useMe().timezone);
   const age = describeAge(reading.takenAt, useNow());
   const { mgdl, context, beyondSensor } = reading.value;
   return (
-    <Card title="Latest glucose" gap="xs" accessory={<RangeTag mgdl={mgdl} />}>
-      <Row accessible wraps style={styles.figure}>
-        <Text variant="figure">
-          {beyondSensor ? describeReading(reading.value, unit) : glucoseNumber(mgdl, unit)}
-        </Text>
-        <Text tone="neutral" style={styles.unit}>
-          {beyondSensor ? 'beyond the sensor’s range' : unit}
-        </Text>
-        <Text variant="small" tone="neutral">
-          {context === 'random' ? age : `${CONTEXT_LABELS[context]} · ${age}`}
-        </Text>
-      </Row>
-      <RangeScale mgdl={mgdl} />
-    </Card>
+    <Tappable accessibilityHint="Opens that day’s chart" onPress={() => openTrend('day', { day })}>
+      <Card title="Latest glucose" gap="xs" accessory={<RangeTag mgdl={mgdl} />}>
+        <Row accessible wraps style={styles.figure}>
+          <Text variant="figure">
+            {beyondSensor ? describeReading(reading.value, unit) : glucoseNumber(mgdl, unit)}
+          </Text>
+          <Text tone="neutral" style={styles.unit}>
+            {beyondSensor ? 'beyond the sensor’s range' : unit}
+          </Text>
+          <Text variant="small" tone="neutral">
+            {context === 'random' ? age : `${CONTEXT_LABELS[context]} · ${age}`}
+          </Text>
+        </Row>
+        <RangeScale mgdl={mgdl} />
+      </Card>
+    </Tappable>
   );
 }
 

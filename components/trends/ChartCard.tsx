@@ -1,58 +1,36 @@
-import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-import type { CartesianChartTheme } from 'react-native-chart-kit/v2';
+import type { ReactNode } from 'react';
+import { type Figure, FigureRow } from '@/components/trends/FigureRow';
 import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/layout';
-import { Text } from '@/components/ui/Text';
-import { fonts, sizes, typeScale } from '@/constants/theme';
-import { useTheme } from '@/context/appearance';
+import { Tag } from '@/components/ui/Tag';
+import type { Person } from '@/core/accounts/user';
+import type { Period } from '@/core/time';
 
-export interface ChartFrame {
-  width: number;
-  height: number;
-  theme: CartesianChartTheme;
+/** What every chart of a period is given. */
+export interface TrendView {
+  person: Person;
+  period: Period;
+  rangeChip: ReactNode;
 }
 
 interface ChartCardProps {
   title: string;
-  accessory?: ReactNode;
-  figures: Record<string, string>;
-  children: (frame: ChartFrame) => ReactNode;
+  tag?: string;
+  rangeChip: ReactNode;
+  figures: Figure[];
+  children: ReactNode;
 }
 
-export function ChartCard({ title, accessory, figures, children }: ChartCardProps): ReactNode {
-  const { colors, tones } = useTheme();
-  const [width, setWidth] = useState(0);
-  const theme: CartesianChartTheme = {
-    background: 'transparent',
-    plotBackground: 'transparent',
-    grid: colors.border,
-    axis: colors.border,
-    text: colors.text,
-    mutedText: tones.neutral.strong,
-    typography: { fontFamily: fonts.regular, axisLabelSize: typeScale.tiny.fontSize },
-  };
+export function ChartCard({ title, tag, rangeChip, figures, children }: ChartCardProps): ReactNode {
+  const accessory = (
+    <>
+      {tag !== undefined && <Tag label={tag} />}
+      {rangeChip}
+    </>
+  );
   return (
     <Card title={title} accessory={accessory}>
-      <View
-        aria-hidden
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        style={{ height: sizes.chart }}
-      >
-        {width > 0 && children({ width, height: sizes.chart, theme })}
-      </View>
-      <Row isTopAligned>
-        {Object.entries(figures).map(([label, figure]) => (
-          <Column key={label} accessible gap="xxs" fills isCentered>
-            <Text variant="small" tone="neutral" isCentered>
-              {label}
-            </Text>
-            <Text variant="strong" isCentered>
-              {figure}
-            </Text>
-          </Column>
-        ))}
-      </Row>
+      {children}
+      <FigureRow figures={figures} />
     </Card>
   );
 }

@@ -76,14 +76,18 @@ function fingerStick(takenAt: string, mgdl: number, context: GlucoseContext): En
 
 function mayasDay(on: DemoDay): Entry[] {
   const meals = mealsOn(on.day, on.zone);
+  // Every ten days a new sensor takes two hours to warm up.
+  const isSensing = ({ takenAt }: Entry): boolean =>
+    on.daysAgo % 10 !== 2 || takenAt < on.at('15:30') || takenAt > on.at('17:30');
   const entries = [
-    ...sensorReadings(periodOfDays(on.day, on.day, on.zone), meals),
+    ...sensorReadings(periodOfDays(on.day, on.day, on.zone), meals).filter(isSensing),
     ...meals.map(byHand),
     sleep(on),
     deviceSteps(on, 5200, 13_400),
   ];
   if (on.daysAgo % 3 === 1) entries.push(exercise(on, 'run', 0), weight(on, 66, 0.6));
-  if (on.daysAgo === 20) entries.push(vital(on, { kind: 'hba1c', numbers: [6.7] }));
+  if (on.daysAgo === 88) entries.push(vital(on, { kind: 'hba1c', numbers: [7.1] }));
+  if (on.daysAgo === 5) entries.push(vital(on, { kind: 'hba1c', numbers: [6.7] }));
   return entries;
 }
 

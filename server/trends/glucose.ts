@@ -1,45 +1,36 @@
 import { sql } from 'kysely';
-import { IN_RANGE_UP_TO_MGDL, LOW_BELOW_MGDL } from '@/core/glucose/ranges';
-import { msBetween, type Period } from '@/core/time';
-import type { GlucoseTrend, Point } from '@/core/trends/trend';
+import {
+  IN_RANGE_UP_TO_MGDL,
+  LOW_BELOW_MGDL,
+  VERY_HIGH_ABOVE_MGDL,
+  VERY_LOW_BELOW_MGDL,
+} from '@/core/glucose/ranges';
+import type { Period } from '@/core/time';
+import type { GlucoseFigures, RangeCounts } from '@/core/trends/glucose';
 import type { Db } from '@/server/database/connect';
+import { readingsIn } from '@/server/trends/readings';
 
-const BUCKET_COUNT = 120;
-
-export async function glucoseTrend(
+export async function glucoseFigures(
   db: Db,
   userId: string,
-  { from, to }: Period,
-): Promise<GlucoseTrend> {
-  const readings = db
-    .selectFrom('entries')
-    .where('userId', '=', userId)
-    .where('type', '=', 'glucose')
-    .where('takenAt', '>=', from)
-    .where('takenAt', '<', to);
-
-  const figures = await readings
-    .select([
-      sql<number>`count(*)`.as('count'),
-      sql<number | null>`avg(mgdl)`.as('meanMgdl'),
-      sql<
-        number | null
-      >`100 * avg((mgdl between ${LOW_BELOW_MGDL} and ${IN_RANGE_UP_TO_MGDL})::int)`.as(
-        'inRangePercent',
-      ),
-      sql<number | null>`100 * stddev_samp(mgdl) / avg(mgdl)`.as('cvPercent'),
-    ])
+  period: Period,
+): Promise<GlucoseFigures> {
+  type Row = Pick<GlucoseFigures, 'count' | 'meanMgdl' | 'cvPercent'> & RangeCounts;
+  const figures = sql<Row>`(
+    select count(*), avg(mgdl) as mean_mgdl, 100 * stddev_samp(mgdl) / avg(mgdl) as cv_percent,
+      count(*) filter (where mgdl < ${VERY_LOW_BELOW_MGDL}) as very_low,
+      count(*) filter (where mgdl < ${LOW_BELOW_MGDL} and mgdl >= ${VERY_LOW_BELOW_MGDL}) as low,
+      count(*) filter (where mgdl between ${LOW_BELOW_MGDL} and ${IN_RANGE_UP_TO_MGDL}) as in_range,
+      count(*) filter (where mgdl > ${IN_RANGE_UP_TO_MGDL} and mgdl <= ${VERY_HIGH_ABOVE_MGDL}) as high,
+      count(*) filter (where mgdl > ${VERY_HIGH_ABOVE_MGDL}) as very_high
+    from ${readingsIn(userId, period)}
+  )`;
+  const { count, meanMgdl, cvPercent, ...rangeCounts } = await db
+    .selectFrom(figures.as('figures'))
+    .selectAll()
     .executeTakeFirstOrThrow();
-
-  // Each bucket keeps its lowest and highest reading, so thinning hides neither a low nor a peak.
-  const bucket = sql`date_bin(${`${Math.ceil(msBetween(from, to) / BUCKET_COUNT)} ms`}, taken_at, ${from})`;
-  const { rows: points } = await sql<Point>`
-    with bucketed as ${readings.select(['takenAt as at', 'mgdl as value', bucket.as('bucket')])}
-    (select distinct on (bucket) at, value from bucketed order by bucket, value)
-    union
-    (select distinct on (bucket) at, value from bucketed order by bucket, value desc)
-    order by at
-  `.execute(db);
-
-  return { ...figures, points };
+  const inRangePercent = count > 0 ? (100 * rangeCounts.inRange) / count : null;
+  return { count, meanMgdl, inRangePercent, cvPercent, rangeCounts };
 }
+
+export { glucoseFigures as glucoseTrend };

@@ -1,37 +1,74 @@
+import { sql } from 'kysely';
 import type { Person } from '@/core/accounts/user';
-import { entriesOfType } from '@/core/entries/entry';
 import { sleepMinutesByDay } from '@/core/entries/sleep';
 import { countedSteps, stepsByDay } from '@/core/entries/steps';
-import { DAY_MS, daysOfPeriod, type Period, shiftInstant } from '@/core/time';
-import type { DayFigure, Indicators } from '@/core/trends/trend';
+import { localDay, type Period, periodOfDays, shiftDay } from '@/core/time';
+import {
+  activeMinutesByDay,
+  carbsByDay,
+  type DayFigure,
+  hba1cPeriodOf,
+  type Indicators,
+  lastDayOf,
+  totalsByWeek,
+  vitalSeriesOf,
+  weekStartOf,
+} from '@/core/trends/indicators';
 import type { Db } from '@/server/database/connect';
-import { entriesInPeriod } from '@/server/entries/read';
+import { entriesInPeriod, entriesOf, newestEntries } from '@/server/entries/read';
+
+export async function vitalsOf(db: Db, id: string, period: Period): Promise<Indicators['vitals']> {
+  const vitals = await entriesInPeriod(db, id, ['vital'], period);
+  const labResults = await entriesOf(db, id)
+    .where('type', '=', 'vital')
+    .where('takenAt', '>=', hba1cPeriodOf(period).from)
+    .where('takenAt', '<', period.to)
+    .where(sql<boolean>`value ->> 'kind' = 'hba1c'`)
+    .orderBy('takenAt')
+    .execute();
+  return {
+    weight: vitalSeriesOf(vitals, 'weight'),
+    bp: vitalSeriesOf(vitals, 'bp'),
+    heartRate: vitalSeriesOf(vitals, 'heartRate'),
+    hba1c: vitalSeriesOf(labResults, 'hba1c'),
+  };
+}
 
 export async function indicators(
   db: Db,
-  { id, timezone }: Person,
+  person: Person,
   period: Period,
-): Promise<Indicators> {
+): Promise<Indicators & { weightKg: { value: number }[] }> {
+  const { id, timezone } = person;
+  const firstDay = localDay(period.from, timezone);
+  const lastDay = lastDayOf(period, timezone);
+  const firstWeek = weekStartOf(firstDay, lastDay);
   // A night, or a device's total for a day, can be timed just outside the day that it counts for.
-  const withMargins = {
-    from: shiftInstant(period.from, -DAY_MS),
-    to: shiftInstant(period.to, DAY_MS),
-  };
-  const daily = await entriesInPeriod(db, id, ['activity', 'sleep'], withMargins);
-  const vitals = entriesOfType(await entriesInPeriod(db, id, ['vital'], period), 'vital');
+  const withMargins = periodOfDays(shiftDay(firstWeek, -1), shiftDay(lastDay, 1), timezone);
 
-  const days = new Set(daysOfPeriod(period, timezone));
-  const isInPeriod = ({ day }: DayFigure): boolean => days.has(day);
+  const [vitals, entries, [newest]] = await Promise.all([
+    vitalsOf(db, id, period),
+    entriesInPeriod(db, id, ['activity', 'sleep', 'meal'], withMargins),
+    newestEntries(db, entriesOf(db, id).where('type', '<>', 'medicine'), { limit: 1 }),
+  ]);
+
+  const since = (first: string, figures: DayFigure[]): DayFigure[] =>
+    figures.filter(({ day }) => day >= first && day <= lastDay);
+  const steps = [...stepsByDay(entries, timezone)].map(([day, counts]) => ({
+    day,
+    value: countedSteps(counts),
+  }));
+  const sleep = [...sleepMinutesByDay(entries, timezone)].map(([day, value]) => ({ day, value }));
+  const active = activeMinutesByDay(entries, timezone);
 
   return {
-    weightKg: vitals
-      .filter(({ value }) => value.kind === 'weight')
-      .map(({ takenAt, value }) => ({ at: takenAt, value: value.numbers[0] })),
-    steps: [...stepsByDay(daily, timezone)]
-      .map(([day, steps]) => ({ day, value: countedSteps(steps) }))
-      .filter(isInPeriod),
-    sleepMinutes: [...sleepMinutesByDay(daily, timezone)]
-      .map(([day, value]) => ({ day, value }))
-      .filter(isInPeriod),
+    vitals,
+    weightKg: vitals.weight.points.flatMap(({ numbers }) => numbers.map((value) => ({ value }))),
+    steps: since(firstDay, steps),
+    sleepMinutes: since(firstDay, sleep),
+    carbsG: since(firstDay, carbsByDay(entries, timezone)),
+    activeMinutes: since(firstDay, active),
+    activeMinutesByWeek: totalsByWeek(since(firstWeek, active), lastDay),
+    lastEntryAt: newest?.takenAt ?? null,
   };
 }

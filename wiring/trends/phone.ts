@@ -1,3 +1,4 @@
+import { sharePdf } from '@/services/pdf';
 import type { Services } from '@/wiring/trends/services';
 
-export const services: Services = {};
+export const services: Services = { sharePdf };

@@ -1,1 +1,5 @@
-export interface Services {}
+import type { SharePdf } from '@/services/pdf';
+
+export interface Services {
+  sharePdf: SharePdf;
+}

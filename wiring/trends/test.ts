@@ -1,4 +1,4 @@
 /** Fresh stand-ins for one test's phone. */
 export function testServices() {
-  return {};
+  return { sharePdf: async () => {} };
 }
