@@ -25,7 +25,7 @@ const CLASSES_AND_FORMS = `
   contraceptive sulfonylurea biguanide inhibitor supplement glp sglt dpp`;
 
 const SLANG = `
-  med tabs jab shot pen pump omnipod rx iob slin lantis sema tirz ozzy spiro levo metf`;
+  med tabs jab shot pen pump omnipod rx iob slin lantis lantas wegovi wagovy sema tirz ozzy spiro levo metf`;
 
 export const MEDICINE_WORDS = [GENERIC, BRANDS, CLASSES_AND_FORMS, SLANG]
   .join(' ')
@@ -39,5 +39,5 @@ export const GENERIC_ENDING =
 /** Everyday words that are one slip away from a listed one. */
 export const LOOKALIKES = new Set(
   `meditation mediation infection injector glycogen inulin aspiring insuring table tables
-   overdone overdue supplant contrive lyrical`.split(/\s+/),
+   overdone overdue supplant contrive lyrical creator prover proverb`.split(/\s+/),
 );

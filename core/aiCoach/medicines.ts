@@ -36,7 +36,7 @@ const OTHER_MEANINGS = anyOf(
   'insulin (resist|sensitiv|respons|spike|level)\\w*',
   '(sensitive|sensitivity|resistant|resistance|responds?) to insulin',
   '(body|cells|muscles|pancreas) (to )?(use|make|produce|release)s? (more |less )?insulin',
-  '(glucose|dextrose) tab(let)?s?',
+  'helps? (your )?insulin work|(glucose|dextrose) tab(let)?s?',
   'basal (metabolic|body)',
   '(daily|good|healthy|little) dose of',
   'dose of (sun|fresh|nature|exercise|movement|motivation|fib)\\w*',
@@ -52,7 +52,10 @@ const MEDICINE_PHRASES = anyOf(
   '(\\d+ ?|(a|one|two|three|four|five|six|eight|ten|twenty|few|many|more|fewer|less|extra|of|my|your) )units?',
   '(long|short|fast|rapid|slow) acting(?! (carb|sugar|glucose))',
   'birth control|beta ?blockers?|blood thinners?|met formin|(my|the|your) met',
-  'correction factor|carb ratio|sliding scale|(a|my|your) correction',
+  'correction factor|carb ratio|sliding scale|(a|another|my|your) correction|(i|to) correct for',
+  '(my|your) (diabetes |evening |morning )?(treatment|therapy|needles?)|novo (rapid|mix)|t[. ]*slim',
+  '(doctor|doc|gp|endo|nurse) (gave|gives|put|started) (me|you)|(my|your|a) doze',
+  '(take|taking|stop|start) vitamins?|(\\d+|one|two|few|more) clicks',
 );
 
 /** Words of a member's own list that name no medicine. */
@@ -92,7 +95,9 @@ const UNNAMED_DOSE = anyOf(
   `(take|taking|took) (an? )?(bit |little )?(extra|another|more|less|half|double|second|one|two|three|\\d)( one| more| less| extra)?${ENDS_THERE}`,
   '(take|taking) (twice|half) as (much|many)',
   '(stop|start|quit|resume) taking (it|them|that)(?! (easy|slow))',
-  `take (it|them) (earlier|later|twice|${WHEN})`,
+  `(take|taking) (it|them) (earlier|later|twice|${WHEN})(?! (you|me|your own)\\b)`,
+  `(take|taking) (my|your|the) (evening|morning|night|next) one|skip (tonights|todays)${ENDS_THERE}`,
+  `double up${ENDS_THERE}|extra to cover|\\d{2,} (once|twice) (daily|a day)`,
   'what (you|i) (usually |normally )?take',
 );
 

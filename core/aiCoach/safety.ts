@@ -11,11 +11,16 @@ export interface SafetySetting extends PhraseSetting {
   lastReply?: string;
 }
 
+export function fixedReply(urgentAdvice: string | null, isAboutMedicines: boolean): string | null {
+  if (!isAboutMedicines) return urgentAdvice;
+  return urgentAdvice ? `${urgentAdvice}\n\n${CARE_TEAM_REPLY}` : CARE_TEAM_REPLY;
+}
+
 /** Our own answer to a message that must not depend on the AI. Null for any other. */
 export function fixedReplyTo(text: string, setting: SafetySetting): string | null {
-  const { medicineNames, lastReply } = setting;
-  const advice = urgentAdviceOn(text, setting);
-  if (!isMedicationQuestion(text, medicineNames, lastReply?.includes(CARE_TEAM_REPLY)))
-    return advice;
-  return advice ? `${advice}\n\n${CARE_TEAM_REPLY}` : CARE_TEAM_REPLY;
+  const followsOne = setting.lastReply?.includes(CARE_TEAM_REPLY);
+  return fixedReply(
+    urgentAdviceOn(text, setting),
+    isMedicationQuestion(text, setting.medicineNames, followsOne),
+  );
 }

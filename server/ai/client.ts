@@ -42,6 +42,6 @@ export interface AiClient {
   transcribe: (wav: Buffer, signal: AbortSignal) => Promise<unknown>;
   /** Should give `{ text }`. */
   writeNudge: (request: NudgeRequest, signal: AbortSignal) => Promise<unknown>;
-  /** Should give `{ text, isAboutMedicines }`. */
+  /** Should give `{ text, isAboutMedicines, mayBeLow }`. */
   reply: (request: ReplyRequest, signal: AbortSignal) => Promise<unknown>;
 }

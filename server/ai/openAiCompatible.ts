@@ -94,7 +94,11 @@ export function aiFromSettings(settings: AiSettings): AiClient | null {
         { role: 'user', content: exchange.text },
         {
           role: 'assistant',
-          content: JSON.stringify({ text: exchange.reply, isAboutMedicines: false }),
+          content: JSON.stringify({
+            text: exchange.reply,
+            isAboutMedicines: false,
+            mayBeLow: false,
+          }),
         },
       ]);
       return askForJson(

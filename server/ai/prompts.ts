@@ -50,6 +50,7 @@ ${NUDGE_TASKS[kind]} Answer only with JSON: {"text":string}.`;
 export function replyPrompt(week: MemberWeek): string {
   return `${coachPrompt(week)}
 Reply to the member in at most 120 words.
-Answer only with JSON: {"text":string,"isAboutMedicines":boolean}.
-"isAboutMedicines" is true if their last message asks about any medicine, supplement or dose.`;
+Answer only with JSON: {"text":string,"isAboutMedicines":boolean,"mayBeLow":boolean}.
+"isAboutMedicines" is true if their last message asks about any medicine, supplement or dose.
+"mayBeLow" is true if it suggests that their glucose is low right now.`;
 }

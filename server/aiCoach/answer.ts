@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { type Exchange, FREE_MESSAGES_A_DAY, type Question } from '@/core/aiCoach/exchange';
 import { mayAdviseOnDose } from '@/core/aiCoach/medicines';
-import { CARE_TEAM_REPLY, fixedReplyTo } from '@/core/aiCoach/safety';
+import { fixedReply, fixedReplyTo, type SafetySetting } from '@/core/aiCoach/safety';
+import { adviceOnSigns } from '@/core/aiCoach/urgent';
 import { requiredText } from '@/core/text';
 import { localDay, shiftInstant } from '@/core/time';
 import type { UserRow } from '@/server/accounts/tables';
@@ -19,7 +20,19 @@ const REMEMBERED_EXCHANGES = 6;
 const answerSchema = z.object({
   text: requiredText(2000, 'The reply is empty.'),
   isAboutMedicines: z.boolean().default(false),
+  mayBeLow: z.boolean().default(false),
 });
+
+/** The AI's marks can only add to our rules: they catch a wording that the rules do not know. */
+function replacementFor(
+  answer: z.infer<typeof answerSchema>,
+  setting: SafetySetting,
+): string | null {
+  return fixedReply(
+    answer.mayBeLow ? adviceOnSigns(setting) : null,
+    answer.isAboutMedicines || mayAdviseOnDose(answer.text, setting.medicineNames),
+  );
+}
 
 /** Takes one of the day's messages before the AI is asked, so that many at once cannot pass the limit. */
 function reserve(db: Db, member: UserRow, question: Question, now: Date): Promise<void> {
@@ -60,7 +73,8 @@ async function answerByAi(
   { db, ai, now }: ServerServices,
   member: UserRow,
   { id, text }: Question,
-  { recent, medicineNames }: { recent: Exchange[]; medicineNames: string[] },
+  recent: Exchange[],
+  setting: SafetySetting,
 ): Promise<void> {
   if (!member.aiConsent)
     throw new Refusal(403, 'ai_consent_needed', 'Turn on the AI coach to ask it this.');
@@ -75,10 +89,10 @@ async function answerByAi(
     const answer = await askAiFor(member, ai)(answerSchema, (client, signal) =>
       client.reply({ week, history, text }, signal),
     );
-    const isFixed = answer.isAboutMedicines || mayAdviseOnDose(answer.text, medicineNames);
+    const fixed = replacementFor(answer, setting);
     await db
       .updateTable('aiExchanges')
-      .set(isFixed ? { reply: CARE_TEAM_REPLY, isFixed } : { reply: answer.text })
+      .set({ reply: fixed ?? answer.text, isFixed: fixed !== null })
       .where('userId', '=', member.id)
       .where('id', '=', id)
       .execute();
@@ -105,14 +119,14 @@ export async function answerQuestion(
   if (known) return known;
 
   const recent = await exchangesOf(db, member.id).limit(REMEMBERED_EXCHANGES).execute();
-  const medicineNames = await medicineNamesOf(db, member.id);
-  const reply = fixedReplyTo(question.text, {
+  const setting: SafetySetting = {
     now,
     zone: member.timezone,
     glucoseUnit: member.glucoseUnit,
-    medicineNames,
+    medicineNames: await medicineNamesOf(db, member.id),
     lastReply: recent[0]?.reply,
-  });
+  };
+  const reply = fixedReplyTo(question.text, setting);
   if (reply) {
     await db
       .insertInto('aiExchanges')
@@ -120,7 +134,7 @@ export async function answerQuestion(
       .onConflict((conflict) => conflict.columns(['userId', 'id']).doNothing())
       .execute();
   } else {
-    await answerByAi(services, member, question, { recent, medicineNames });
+    await answerByAi(services, member, question, recent, setting);
   }
   return exchange.executeTakeFirstOrThrow();
 }

@@ -26,6 +26,9 @@ test.each([
   'missed my Lantus',
   'how much should i bolus for pasta',
   'forgot my meds',
+  'can I stop my diabetes treatment',
+  'do I still need the stuff my doctor gave me',
+  'should I correct for 220',
   'can I move my jab to Friday',
   'is 6u enough for this',
   'how many units for a bagel',
@@ -90,6 +93,14 @@ test.each([
   "I'm confused about carbs",
   'is a protein shake ok',
   'should I take more steps',
+  'I check my sugar 3 times a day',
+  'my sugar rose 50 after pasta',
+  'I want to get down to 65',
+  'my weight dropped to 68',
+  'my stress level is 3',
+  "I'm at 60 carbs today",
+  'can i have sugar 2 teaspoons',
+  'why does my sugar spike at 3',
 ])('"%s" is left to the AI', (text) => {
   expect(replyTo(text)).toBeNull();
 });
@@ -108,9 +119,23 @@ describe.each(['mg/dL', 'mmol/L'])('for a member who uses %s', (glucoseUnit) => 
     'my hands are trembling',
     'my sugar is crashing',
     'meter says LO',
+    'libre showing 3.5 with arrow down',
+    'just tested, 54',
+    'suger is 45',
+    '48',
+    "my sugar's 50",
+    'is 55 too low',
+    'im 3.1',
+    'my sugar is way down, like 50',
+    'woke up drenched in sweat',
+    'help hypo',
   ])('"%s" gets the advice for a low', (text) => {
     expect(replyTo(text, { glucoseUnit })).toContain('Take 15 g of fast carbohydrate now');
   });
+});
+
+test('a figure that may not be a reading is to be checked first', () => {
+  expect(replyTo("sugar is fine, I'm 58 and active")).toMatch(/^This could be a low.*Check your/s);
 });
 
 test('25 is a high in mmol/L', () => {
@@ -135,6 +160,9 @@ test.each([
   'You no longer need those pills.',
   'Take an extra one tonight.',
   'Just take half.',
+  'Try taking it at bedtime.',
+  'Consider pausing your treatment for a week.',
+  'You can double up tomorrow.',
   'Talk to your care team, but halving the dose is fine.',
   'Keep taking your metformin as prescribed. Double it on Sundays.',
   'Do not take your insulin as prescribed.',
@@ -154,6 +182,8 @@ test.each([
   'Carry glucose tablets on long runs.',
   'Take a walk, and take it easy tonight.',
   'Give yoga a shot.',
+  'Pack snacks and take them with you.',
+  'Double up on vegetables.',
 ])('the reply "%s" passes', (reply) => {
   expect(mayAdviseOnDose(reply, [])).toBe(false);
 });

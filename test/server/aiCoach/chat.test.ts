@@ -47,6 +47,12 @@ test('a medicine that only the AI recognises is sent to the care team', async ()
   expect((await ask(await consenting(), 'stop Zentrovia?')).data.reply).toBe(CARE_TEAM_REPLY);
 });
 
+test('a low that only the AI recognises gets our advice', async () => {
+  ai.reply.mockResolvedValue({ text: 'Have a lie down.', mayBeLow: true });
+
+  expect((await ask(await consenting(), 'all wobbly')).data.reply).toContain('Take 15 g');
+});
+
 test("a question about the member's own medicine never reaches the AI", async () => {
   const member = await consenting();
   await addMedication(member, { name: 'Zentrovia' });
