@@ -8,6 +8,7 @@ import { GMI_DAYS, GMI_WEAR_PERCENT, type SensorUse } from '@/core/trends/sensor
 import { formatTime, plural } from '@/core/wording';
 
 const CV_TARGET_PERCENT = 36;
+const AVERAGE_LABELS = { ...CONTEXT_LABELS, random: 'Other times' };
 
 export interface KeyFigure {
   label: string;
@@ -48,10 +49,11 @@ export function keyFiguresOf(trend: GlucoseTrend, person: Person): KeyFigure[] {
       readings === 1 ? 'A single reading.' : `The average of ${plural(readings, 'reading')}.`,
   });
 
-  const figures = byContext.map((mean) =>
-    average(CONTEXT_LABELS[mean.context], mean.meanMgdl, mean.count),
-  );
-  if (byContext.length !== 1) figures.unshift(average('Average glucose', meanMgdl, count));
+  const contexts = byContext.some(({ context }) => context !== 'random') ? byContext : [];
+  const figures = [
+    average('Average glucose', meanMgdl, count),
+    ...contexts.map((mean) => average(AVERAGE_LABELS[mean.context], mean.meanMgdl, mean.count)),
+  ];
   if (sensor) figures.push(gmiFigure(gmiPercent, sensor));
   if (cvPercent !== null) figures.push(cvFigure(cvPercent, hasTargets(trend, person)));
   if (sensor) {
@@ -70,6 +72,7 @@ export function keyFiguresOf(trend: GlucoseTrend, person: Person): KeyFigure[] {
 
 export function summariseGlucose(trend: GlucoseTrend, unit: GlucoseUnit): string {
   if (trend.meanMgdl === null) return 'No glucose readings.';
+  if (trend.count === 1) return `One reading, of ${formatGlucose(trend.meanMgdl, unit)}.`;
   const { lowest, highest } = extremesOf(trend);
   const spread = `from ${formatGlucose(lowest, unit)} to ${formatGlucose(highest, unit)}`;
   return `${plural(trend.count, 'reading')} ${spread}, averaging ${formatGlucose(trend.meanMgdl, unit)}.`;

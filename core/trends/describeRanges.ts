@@ -107,6 +107,6 @@ export function describeInRange(
   return {
     title: 'Time in range',
     headline: formatShare(100 * share),
-    sentence: `About ${formatDuration((share * DAY_MS) / MINUTE_MS)} a day within ${range}.`,
+    sentence: `About ${formatDuration((share * DAY_MS) / MINUTE_MS)} a day at ${range}.`,
   };
 }

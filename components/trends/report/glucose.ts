@@ -47,7 +47,7 @@ export function rangesSection(trend: GlucoseTrend, person: Person): Html {
         html`<div style="flex: ${count}; background: ${PAPER.ranges[range]}"></div>`,
     );
   return section(
-    trend.sensor ? `${title}: ${headline}` : headline,
+    trend.sensor ? title : headline,
     html`<div class="bar">${parts.reverse()}</div>`,
     table(
       [
@@ -68,8 +68,8 @@ export function rangesSection(trend: GlucoseTrend, person: Person): Html {
 }
 
 export function figuresSection(trend: GlucoseTrend, person: Person): Html {
-  const rows = keyFiguresOf(trend, person).map(({ label, value, target }) => [
-    [label, target && note(targetCell(target))],
+  const rows = keyFiguresOf(trend, person).map(({ label, value, sentence, target }) => [
+    [label, note(trend.sensor ? targetCell(target) : sentence)],
     html`<b>${value}</b>`,
   ]);
   const method = `GMI = 3.31 + 0.02392 × mean mg/dL, given ${GMI_DAYS} days of sensor data at ${GMI_WEAR_PERCENT}% wear.`;
@@ -108,8 +108,8 @@ export function lowsSection(lows: Lows, { glucoseUnit: unit, timezone }: Person)
     worst.beyondSensor ? 'Below the sensor’s range' : describeReading(worst, unit),
     firstAt === lastAt ? 'One reading' : formatDuration(msBetween(firstAt, lastAt) / MINUTE_MS),
   ]);
-  const veryLow = `${lows.veryLowCount} went ${limitsOf('veryLow', unit)} ${unit}`;
-  const atNight = `${lows.nightCount} began between midnight and 6 AM`;
+  const veryLow = `${lows.veryLowCount || 'none'} went ${limitsOf('veryLow', unit)} ${unit}`;
+  const atNight = `${lows.nightCount || 'none'} began between midnight and 6 AM`;
   return section(
     'Lows',
     html`<p><b>${plural(lows.count, 'low')}</b>, of which ${veryLow} and ${atNight}.</p>`,
