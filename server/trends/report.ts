@@ -11,15 +11,18 @@ import { adherenceTrend } from '@/server/medicines/adherence';
 import { listMedications } from '@/server/medicines/medications';
 import { glucoseTrend } from '@/server/trends/glucoseTrend';
 import { vitalsOf } from '@/server/trends/indicators';
-import { readingsIn } from '@/server/trends/readings';
+import { readingsIn, readingsOf } from '@/server/trends/readings';
 import { typicalDay } from '@/server/trends/typicalDay';
 
 const MAX_LISTED_LOWS = 6;
 const NIGHT_ENDS = '06:00';
 
 async function lowsOf(db: Db, { id, timezone }: Person, period: Period): Promise<Lows> {
+  // The index alone finds the lows, so that only their rows are read from the table.
+  const lowTimes = sql`select taken_at from ${readingsIn(id, period)} and mgdl < ${LOW_BELOW_MGDL}`;
   const { rows } = await sql<DraftOf<'glucose'>>`
-    select type, taken_at, value from ${readingsIn(id, period)} and mgdl < ${LOW_BELOW_MGDL}
+    select type, taken_at, value from ${readingsOf(id)}
+      and taken_at = any(array(${lowTimes})) and mgdl < ${LOW_BELOW_MGDL}
     order by taken_at
   `.execute(db);
   const lows = episodesOf(rows).sort((a, b) => a.worst.mgdl - b.worst.mgdl);
@@ -37,14 +40,21 @@ export async function doctorReport(
   period: Period,
   now: Date,
 ): Promise<DoctorReport> {
-  const medications = await listMedications(db, member.id);
+  const [glucose, day, lows, vitals, medications, adherence] = await Promise.all([
+    glucoseTrend(db, member, period, now),
+    typicalDay(db, member, period),
+    lowsOf(db, member, period),
+    vitalsOf(db, member.id, period),
+    listMedications(db, member.id),
+    adherenceTrend(db, member, period, now),
+  ]);
   return {
     birthYear: member.birthYear,
-    glucose: await glucoseTrend(db, member, period, now),
-    typicalDay: await typicalDay(db, member, period),
-    lows: await lowsOf(db, member, period),
-    vitals: await vitalsOf(db, member.id, period),
+    glucose,
+    typicalDay: day,
+    lows,
+    vitals,
     medications: medications.filter((medication) => medication.active),
-    adherence: await adherenceTrend(db, member, period, now),
+    adherence,
   };
 }
