@@ -1,6 +1,7 @@
-import { TZDate } from '@date-fns/tz';
+import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { format } from 'date-fns/format';
 import { z } from 'zod';
+import { instantsOfWallTime, offsetAt } from '@/core/zones';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -56,30 +57,28 @@ export function shiftInstant(moment: Moment, ms: number): string {
   return toInstant(new Date(moment).getTime() + ms);
 }
 
+/** What clocks in `zone` show at a moment, written as if in UTC. */
+function wallTime(moment: Moment, zone: string): number {
+  const time = new Date(moment).getTime();
+  return time + offsetAt(time, zone);
+}
+
+/** The pattern is date-fns's, without its tokens for zones and offsets. */
 export function formatInZone(moment: Moment, zone: string, pattern: string): string {
-  return format(new TZDate(new Date(moment), zone), pattern);
+  return format(new UTCDateMini(wallTime(moment, zone)), pattern);
 }
 
 export function localDay(moment: Moment, zone: string): string {
-  return formatInZone(moment, zone, 'yyyy-MM-dd');
+  return toInstant(wallTime(moment, zone)).slice(0, 10);
 }
 
 export function localClockTime(moment: Moment, zone: string): string {
-  return formatInZone(moment, zone, 'HH:mm');
+  return toInstant(wallTime(moment, zone)).slice(11, 16);
 }
 
-/** The instant at which clocks in `zone` show `clockTime` on `day`. */
+/** The first instant at which clocks in `zone` show `clockTime` on `day`. */
 export function atLocalTime(day: string, clockTime: string, zone: string): string {
-  const wall = new Date(`${day}T${clockTime}Z`);
-  const local = new TZDate(
-    wall.getUTCFullYear(),
-    wall.getUTCMonth(),
-    wall.getUTCDate(),
-    wall.getUTCHours(),
-    wall.getUTCMinutes(),
-    zone,
-  );
-  return toInstant(local.getTime());
+  return toInstant(instantsOfWallTime(Date.parse(`${day}T${clockTime}Z`), zone)[0]);
 }
 
 export function shiftDay(day: string, days: number): string {

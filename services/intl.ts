@@ -1,10 +1,6 @@
-// Hermes lacks the time-zone formats that @date-fns/tz reads. These are the polyfills it asks for.
-import '@formatjs/intl-getcanonicallocales/polyfill.js';
+// Hermes's own DateTimeFormat lacks the offsets that @date-fns/tz reads, and some zones' names.
+// Of the Intl parts that the replacement builds on, Hermes lacks only Locale.
 import '@formatjs/intl-locale/polyfill.js';
-import '@formatjs/intl-pluralrules/polyfill.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
-import '@formatjs/intl-numberformat/polyfill.js';
-import '@formatjs/intl-numberformat/locale-data/en.js';
-import '@formatjs/intl-datetimeformat/polyfill.js';
+import '@formatjs/intl-datetimeformat/polyfill-force.js';
 import '@formatjs/intl-datetimeformat/locale-data/en.js';
 import '@formatjs/intl-datetimeformat/add-all-tz.js';

@@ -3,7 +3,7 @@ import { useMe, useUpdateProfile } from '@/api/me';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { useNow } from '@/context/clock';
 import { useServices } from '@/context/services';
-import { formatInZone } from '@/core/time';
+import { offsetAt } from '@/core/zones';
 import { describeZone } from '@/core/wording';
 
 /** Shows while the phone's clock and the member's zone disagree, as after a flight. */
@@ -12,7 +12,7 @@ export function ZoneOffer(): ReactNode {
   const now = useNow();
   const update = useUpdateProfile();
   const phoneZone = useServices().phoneZone();
-  if (formatInZone(now, phoneZone, 'xxx') === formatInZone(now, timezone, 'xxx')) return null;
+  if (offsetAt(now.getTime(), phoneZone) === offsetAt(now.getTime(), timezone)) return null;
   return (
     <>
       <Notice

@@ -1,7 +1,6 @@
 import { entriesOfType, type Entry, type EntryOf, newestFirst } from '@/core/entries/entry';
 import type { Medication } from '@/core/medicines/medication';
 import { type ScheduledDose, scheduledDoses } from '@/core/medicines/schedule';
-import { zoneClock } from '@/core/medicines/zoneClock';
 import { DAY_MS, eachDay, HOUR_MS, localDay, msBetween, shiftDay } from '@/core/time';
 
 const MISSED_AFTER_MS = 2 * HOUR_MS;
@@ -65,12 +64,11 @@ export function dosesBetween(
 ): Dose[] {
   // The doses around these days must claim their own marks.
   const days = eachDay(shiftDay(first, -1), shiftDay(last, LATEST_MARK_DAYS + 1));
-  const clock = zoneClock(zone);
   const marks = entriesOfType(entries, 'medicine').sort(newestFirst).reverse();
   return medications
     .flatMap((medication) =>
       withMarks(
-        scheduledDoses(medication, days, clock),
+        scheduledDoses(medication, days, zone),
         marks.filter(({ value }) => value.medicationId.toLowerCase() === medication.id),
       ),
     )

@@ -1,6 +1,5 @@
 import { type Medication, type Regimen, WEEKDAYS } from '@/core/medicines/medication';
-import type { ZoneClock } from '@/core/medicines/zoneClock';
-import { localClockTime, localDay } from '@/core/time';
+import { atLocalTime, localClockTime, localDay } from '@/core/time';
 
 export interface ScheduledDose {
   medication: Medication;
@@ -43,19 +42,19 @@ function timesOn(day: string, regimens: LocalRegimen[]): string[] {
 export function scheduledDoses(
   medication: Medication,
   days: string[],
-  clock: ZoneClock,
+  zone: string,
 ): ScheduledDose[] {
   const regimens = medication.regimens.map((regimen) => ({
     ...regimen,
-    firstDay: localDay(regimen.from, clock.zone),
-    firstTime: localClockTime(regimen.from, clock.zone),
+    firstDay: localDay(regimen.from, zone),
+    firstTime: localClockTime(regimen.from, zone),
   }));
   return days.flatMap((day) =>
     timesOn(day, regimens).map((time) => ({
       medication,
       day,
       due: `${day}T${time}`,
-      at: clock.at(day, time),
+      at: atLocalTime(day, time, zone),
     })),
   );
 }

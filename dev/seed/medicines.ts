@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import type { Entry } from '@/core/entries/entry';
 import type { MedicationFields } from '@/core/medicines/medication';
 import { type ScheduledDose, scheduledDoses } from '@/core/medicines/schedule';
-import { zoneClock } from '@/core/medicines/zoneClock';
 import { atLocalTime, eachDay, localDay, MINUTE_MS, shiftDay, shiftInstant } from '@/core/time';
 import { type Cast, DEMO_DAYS } from '@/dev/seed/cast';
 import { vary } from '@/dev/seed/variety';
@@ -44,9 +43,7 @@ async function prescribe(
   const added = new Date(atLocalTime(firstDay, '00:00', zone));
   for (const fields of medicines) {
     const medication = await saveMedication(db, member.id, { ...fields, id: randomUUID() }, added);
-    const marks = scheduledDoses(medication, eachDay(firstDay, today), zoneClock(zone)).flatMap(
-      markOf,
-    );
+    const marks = scheduledDoses(medication, eachDay(firstDay, today), zone).flatMap(markOf);
     await saveEntries(
       db,
       member.id,

@@ -6,7 +6,8 @@ import { MINUTE_MS } from '@/core/time';
 import { readDate } from '@/server/imports/dates';
 import type { ReadingRow } from '@/server/imports/rows';
 import type { Skips } from '@/server/imports/skips';
-import { instantsIn, trackRepeatedHours } from '@/server/imports/wallClock';
+import { instantsOfWallTime } from '@/core/zones';
+import { trackRepeatedHours } from '@/server/imports/repeatedHours';
 
 export interface FileReading {
   key: number;
@@ -34,7 +35,6 @@ export async function timeReadings(
   { zone, order, now }: Calendar,
   skips: Skips,
 ): Promise<FileReading[]> {
-  const instantsOf = instantsIn(zone);
   const isSecondPass = trackRepeatedHours();
   const midnights = new Map<string, number>();
   const readings = new Map<number, FileReading>();
@@ -50,7 +50,7 @@ export async function timeReadings(
     const wall = wallOf(reading);
     if (Number.isNaN(wall)) return skips.add('badTime', row);
 
-    const choices = instantsOf(wall).map((time, pass) => ({
+    const choices = instantsOfWallTime(wall, zone).map((time, pass) => ({
       key: keyOf(wall, pass, value),
       time,
       value,

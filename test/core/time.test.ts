@@ -1,5 +1,14 @@
 import fc from 'fast-check';
-import { HOUR_MS, instantSchema, localDay, msBetween, periodOfDays, zoneSchema } from '@/core/time';
+import {
+  atLocalTime,
+  formatInZone,
+  HOUR_MS,
+  instantSchema,
+  localDay,
+  msBetween,
+  periodOfDays,
+  zoneSchema,
+} from '@/core/time';
 
 test.each([
   ['Pacific/Auckland', '2027-03-10T23:30:00+13:00'],
@@ -37,3 +46,26 @@ test('an instant with an offset is rewritten in UTC', () => {
 test.each(['Mars/Olympus', '+02:00', ''])('%j is not a time zone', (name) => {
   expect(zoneSchema.safeParse(name).success).toBe(false);
 });
+
+test.each([
+  ['skipped', '2027-03-14', '02:30', '2027-03-14T07:30:00.000Z'],
+  ['repeated', '2027-11-07', '01:30', '2027-11-07T05:30:00.000Z'],
+])('a %s time in New York is one instant', (_name, day, clockTime, instant) => {
+  expect(atLocalTime(day, clockTime, 'America/New_York')).toBe(instant);
+});
+
+test.each(['Europe/London', 'America/Santiago', 'Australia/Lord_Howe'])(
+  'every hour of a year in %s reads as Intl has it',
+  (timeZone) => {
+    const intl = new Intl.DateTimeFormat('sv', {
+      timeZone,
+      dateStyle: 'short',
+      timeStyle: 'short',
+    });
+    const hours = Array.from({ length: 365 * 24 }, (_, hour) => Date.UTC(2027, 0, 1, hour, 15));
+
+    expect(hours.map((time) => formatInZone(time, timeZone, 'yyyy-MM-dd HH:mm'))).toEqual(
+      hours.map(intl.format),
+    );
+  },
+);
