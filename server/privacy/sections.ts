@@ -40,6 +40,18 @@ export const SECTIONS: Section[] = [
   own('coachProfiles'),
   { table: 'assignments', owners: ['memberId', 'coachId'] },
 
+  { table: 'conversations', owners: ['memberId', 'coachId'] },
+  { table: 'messages', owners: ['senderId', 'recipientId'], pageBy: 'id', omit: ['position'] },
+  own('presences', { omit: ['socketId'] }),
+  own('nudges', { pageBy: 'id' }),
+  own('aiExchanges', { pageBy: 'id', omit: ['position'] }),
+  own('aiReports'),
+
+  { table: 'coachHours', owners: ['coachId'] },
+  { table: 'consults', owners: ['memberId', 'coachId'] },
+  { table: 'liveSessions', owners: ['hostId'] },
+  own('callSeats', { omit: ['socketId'] }),
+
   own('communityProfiles'),
   own('participations'),
   own('challengeDays'),

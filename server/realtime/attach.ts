@@ -53,11 +53,14 @@ export function attachRealtime(
     }
   });
 
+  const connections = new Set<Promise<void>>();
   io.on('connection', (socket) => {
     const { user } = socket.data;
     // Other instances can read a socket's data, so it keeps no more than the id.
     socket.data = { userId: user.id };
-    serveConnection({ ...services, io, socket, user }, features, api.log);
+    const served = serveConnection({ ...services, io, socket, user }, features, api.log);
+    connections.add(served);
+    void served.then(() => connections.delete(served));
   });
 
   // Closing the transports, rather than the sockets, makes phones reconnect to another instance.
@@ -65,6 +68,7 @@ export function attachRealtime(
     io.engine.close();
   });
   api.addHook('onClose', async () => {
+    await Promise.all(connections);
     await io.sockets.adapter.close();
     await pool.end();
   });

@@ -23,11 +23,12 @@ export async function userOfSocket({ db, now }: ServerServices, socket: Socket):
   return user;
 }
 
-export function serveConnection(
+/** Resolves once the socket has closed and all its work is done. */
+export async function serveConnection(
   context: SocketContext,
   features: SocketFeature[],
   log: FastifyBaseLogger,
-): void {
+): Promise<void> {
   const { socket, user } = context;
   let eventsThisMinute = 0;
   let lastWork: Promise<unknown> = Promise.resolve();
@@ -81,4 +82,7 @@ export function serveConnection(
       });
     }
   }
+
+  await new Promise((resolve) => socket.on('disconnect', resolve));
+  await lastWork;
 }

@@ -7,6 +7,8 @@ const STAY_LOCAL = [
   '--disable-background-networking',
   '--disable-component-update',
   '--disable-sync',
+  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+  '--no-proxy-server',
 ];
 
 export function launchChromium(args = []) {
