@@ -1,13 +1,13 @@
 import { defineConfig } from 'vitest/config';
 
-export default defineConfig({
+export default defineConfig(({ mode }) => ({
   resolve: { alias: { '@': import.meta.dirname } },
   test: {
-    include: ['test/**/*.test.ts'],
+    include: mode === 'faults' ? ['test/faults/faults.ts'] : ['test/**/*.test.ts'],
     globals: true,
     setupFiles: ['test/support/seededProperties.ts'],
     reporters: ['dot'],
-    testTimeout: 60_000,
+    testTimeout: mode === 'faults' ? 300_000 : 60_000,
     hookTimeout: 60_000,
   },
-});
+}));

@@ -41,6 +41,10 @@ export async function startLink(apiUrl) {
   return {
     url: `http://127.0.0.1:${relay.address().port}`,
     cut,
+    /** As a load balancer does: new connections go to another instance. */
+    moveTo(otherUrl) {
+      apiUrl = otherUrl;
+    },
     restore() {
       isCut = false;
     },

@@ -60,9 +60,9 @@ async function rememberTables(db) {
 
 /**
  * Call at the top of a test file. It runs the real API on a database of its own, and gives each
- * test empty tables and the clock at NOW.
+ * test empty tables and the clock at NOW, unless the file's tests share their data.
  */
-export function setUpServer({ services = () => ({}), options = {} } = {}) {
+export function setUpServer({ services = () => ({}), options = {}, sharesData = false } = {}) {
   const server = {};
   let resetTables;
 
@@ -79,6 +79,7 @@ export function setUpServer({ services = () => ({}), options = {} } = {}) {
   });
 
   beforeEach(async () => {
+    if (sharesData) return;
     clock.set(NOW);
     await resetTables();
   });
