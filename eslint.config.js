@@ -37,7 +37,7 @@ function importRule(folder, allowed) {
 }
 
 module.exports = defineConfig([
-  { ignores: ['build/', 'dist/', '**/.expo/', 'ios/', 'android/', 'wiring/'] },
+  { ignores: ['build/', 'dist/', '**/.expo/', 'ios/', 'android/'] },
   expo,
   {
     rules: {

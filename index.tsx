@@ -8,25 +8,33 @@ import { secureStore } from '@/services/secrets';
 import type { Services } from '@/services/services';
 import { signInWithBrowser } from '@/services/signIn';
 import { phoneZone } from '@/services/zone';
-import * as devices from '@/wiring/devices/phone';
-import * as logging from '@/wiring/logging/phone';
-import * as video from '@/wiring/video/phone';
-import * as trends from '@/wiring/trends/phone';
 import { shareDownload } from '@/services/download';
+import { localPush } from '@/services/push';
+import { phoneHealthSource } from '@/services/health/phoneHealthSource';
+import { phoneCalling } from '@/services/calling';
+import { startRecording } from '@/services/recorder';
+import { mediaFolderOf } from '@/services/mediaFiles';
+import { pickDocument } from '@/services/pickFile';
+import { sharePdf } from '@/services/pdf';
+
+const now = (): Date => new Date();
 
 const services: Services = {
   apiUrl: secureApiUrl(process.env.EXPO_PUBLIC_API_URL),
-  now: () => new Date(),
+  now,
   phoneZone,
   secrets: secureStore,
   billing: null,
   shareDownload,
   signInWithProvider: signInWithBrowser,
   DateTimeInput: SystemDateTimeInput,
-  ...logging.services,
-  ...devices.services,
-  ...video.services,
-  ...trends.services,
+  push: localPush,
+  healthSource: phoneHealthSource(now, phoneZone),
+  calling: phoneCalling,
+  startRecording,
+  mediaFolderOf,
+  pickFile: pickDocument,
+  sharePdf,
 };
 
 registerRootComponent(() => <Root services={services} />);

@@ -19,15 +19,7 @@ function project(platform, testMatch) {
     // The server runs in the same process, and its packages need their Node builds.
     testEnvironment: 'node',
     testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
-    setupFiles: [
-      '<rootDir>/test/support/nativeModules.ts',
-      '<rootDir>/wiring/logging/mocks.ts',
-      '<rootDir>/wiring/devices/mocks.ts',
-      '<rootDir>/wiring/community/mocks.ts',
-      '<rootDir>/wiring/chat/mocks.ts',
-      '<rootDir>/wiring/video/mocks.ts',
-      '<rootDir>/wiring/trends/mocks.ts',
-    ],
+    setupFiles: ['<rootDir>/test/support/nativeModules.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/support/screenSetup.ts'],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/$1',

@@ -4,10 +4,10 @@ import { devIdentity } from '@/dev/identity';
 import { startIdentityProvider } from '@/dev/identityProvider';
 import { seedOnce } from '@/dev/seed';
 import { buildServer } from '@/server/app';
-import { devServerParts } from '@/wiring/logging/server-parts';
-import { fakeVerifier } from '@/dev/store/proofs';
 import { JOBS } from '@/server/features';
 import { startJobs } from '@/server/jobs/worker';
+import { devAi } from '@/dev/ai';
+import { serverStandIns } from '@/dev/serverStandIns';
 
 export const LOOPBACK = '127.0.0.1';
 
@@ -25,9 +25,8 @@ export async function startDevServer(host: string): Promise<string> {
     databaseUrl,
     now,
     identity,
-    contactEmail: 'help@evenkeel.example',
-    purchaseVerifier: fakeVerifier,
-    ...devServerParts(),
+    ai: devAi(),
+    ...serverStandIns,
   };
   const server = await buildServer(services, {
     logger: { level: 'warn' },

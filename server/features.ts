@@ -1,48 +1,74 @@
-import { accountRoutes } from '@/server/accounts/routes';
-import { entryRoutes } from '@/server/entries/routes';
-import type { Api } from '@/server/http/api';
 import { statusRoutes } from '@/server/http/status';
-import type { ServerServices } from '@/server/services';
+import { accountRoutes } from '@/server/accounts/routes';
+import { privacyRoutes } from '@/server/privacy/routes';
+import { entryRoutes } from '@/server/entries/routes';
 import { todayRoutes } from '@/server/today/routes';
 import { trendRoutes } from '@/server/trends/routes';
-import * as community from '@/wiring/community/server';
-import * as devices from '@/wiring/devices/server';
-import * as logging from '@/wiring/logging/server';
+import { draftRoutes } from '@/server/drafts/routes';
+import { photoRoutes } from '@/server/photos/routes';
+import { foodRoutes } from '@/server/foods/routes';
+import { medicineRoutes } from '@/server/medicines/routes';
+import { deviceRoutes } from '@/server/devices/routes';
+import { importRoutes } from '@/server/imports/routes';
 import { billingRoutes } from '@/server/billing/routes';
 import { programRoutes } from '@/server/programs/routes';
 import { enrollmentRoutes } from '@/server/programs/enrollmentRoutes';
+import { communityRoutes } from '@/server/community/routes';
+import { challengeRoutes } from '@/server/challenges/routes';
+import { circleRoutes } from '@/server/circles/routes';
+import { postRoutes } from '@/server/circles/postRoutes';
+import { reportRoutes } from '@/server/moderation/routes';
+import { moderationRoutes } from '@/server/moderation/adminRoutes';
 import { coachedMemberRoutes } from '@/server/coaches/memberRoutes';
 import { applicationRoutes } from '@/server/coaches/applicationRoutes';
 import { assignmentRoutes } from '@/server/coaches/assignmentRoutes';
-import type { Job } from '@/server/jobs/job';
-import { purgeJob } from '@/server/privacy/purge';
+import { chatRoutes } from '@/server/chat/routes';
+import { aiCoachRoutes } from '@/server/aiCoach/routes';
+import { consultRoutes } from '@/server/consults/routes';
+import { liveSessionRoutes } from '@/server/liveSessions/routes';
+import { callRoutes } from '@/server/calls/routes';
+import type { Api } from '@/server/http/api';
+import type { ServerServices } from '@/server/services';
 import type { SocketFeature } from '@/server/realtime/events';
-import * as chat from '@/wiring/chat/server';
-import * as video from '@/wiring/video/server';
-import * as trends from '@/wiring/trends/server';
-import { privacyRoutes } from '@/server/privacy/routes';
+import type { Job } from '@/server/jobs/job';
+import { chatSockets } from '@/server/chat/sockets';
+import { callSignalling } from '@/server/calls/signalling';
+import { deliverNudgesJob } from '@/server/aiCoach/jobs';
+import { writeNudgesJob } from '@/server/aiCoach/jobs';
+import { purgeJob } from '@/server/privacy/purge';
 
 export const ROUTES: ((api: Api, services: ServerServices) => void)[] = [
   statusRoutes,
   accountRoutes,
+  privacyRoutes,
   entryRoutes,
   todayRoutes,
   trendRoutes,
-  coachedMemberRoutes,
-  applicationRoutes,
-  assignmentRoutes,
-  privacyRoutes,
+  draftRoutes,
+  photoRoutes,
+  foodRoutes,
+  medicineRoutes,
+  deviceRoutes,
+  importRoutes,
   billingRoutes,
   programRoutes,
   enrollmentRoutes,
-  ...logging.routes,
-  ...devices.routes,
-  ...community.routes,
-  ...chat.routes,
-  ...video.routes,
-  ...trends.routes,
+  communityRoutes,
+  challengeRoutes,
+  circleRoutes,
+  postRoutes,
+  reportRoutes,
+  moderationRoutes,
+  coachedMemberRoutes,
+  applicationRoutes,
+  assignmentRoutes,
+  chatRoutes,
+  aiCoachRoutes,
+  consultRoutes,
+  liveSessionRoutes,
+  callRoutes,
 ];
 
-export const SOCKET_FEATURES: SocketFeature[] = [...chat.sockets, ...video.sockets];
+export const SOCKET_FEATURES: SocketFeature[] = [chatSockets, callSignalling];
 
-export const JOBS: Job[] = [purgeJob, ...chat.jobs, ...video.jobs];
+export const JOBS: Job[] = [deliverNudgesJob, writeNudgesJob, purgeJob];

@@ -1,16 +1,18 @@
 import type { IdentityProvider } from '@/server/accounts/identity';
 import type { Relay } from '@/server/calls/relay';
 import type { Db } from '@/server/database/connect';
-import type { ServerParts } from '@/wiring/logging/server-types';
 import type { PurchaseVerifier } from '@/server/billing/verifier';
+import type { AiClient } from '@/server/ai/client';
 
 /** What an entry point hands to the server. */
-export interface ServerServices extends ServerParts {
+export interface ServerServices {
   db: Db;
   /** Socket.IO and the job queue keep connections of their own. */
   databaseUrl: string;
   now: () => Date;
   identity: IdentityProvider;
+  /** Null when the operator runs no AI server. */
+  ai: AiClient | null;
   /** Where members can write to whoever runs this server. */
   contactEmail: string;
   /** Null where there is no store adapter. No proof is accepted then. */

@@ -2,23 +2,33 @@ import type { ComponentType } from 'react';
 import type { DateTimeInputProps } from '@/services/DateTimeInput';
 import type { Secrets } from '@/services/secrets';
 import type { ProviderSignIn } from '@/services/signIn';
-import type { Services as Devices } from '@/wiring/devices/services';
-import type { Services as Logging } from '@/wiring/logging/services';
 import type { Billing } from '@/services/billing';
-import type { Services as Video } from '@/wiring/video/services';
-import type { Services as Trends } from '@/wiring/trends/services';
 import type { ShareDownload } from '@/services/download';
+import type { Push } from '@/services/push';
+import type { HealthSource } from '@/services/health/healthSource';
+import type { Calling } from '@/services/calling';
+import type { StartRecording } from '@/services/recorder';
+import type { MediaFolder } from '@/services/mediaFiles';
+import type { PickFile } from '@/services/pickFile';
+import type { SharePdf } from '@/services/pdf';
 
 /** What an entry point hands to the app. */
-export interface Services extends Logging, Devices, Video, Trends {
+export interface Services {
   apiUrl: string;
   now: () => Date;
   /** The phone's own time zone, which the member's may differ from. */
   phoneZone: () => string;
+  signInWithProvider: ProviderSignIn;
   secrets: Secrets;
-  shareDownload: ShareDownload;
   /** Null where there is no store adapter. */
   billing: Billing | null;
-  signInWithProvider: ProviderSignIn;
+  push: Push;
+  healthSource: HealthSource;
+  calling: Calling;
+  startRecording: StartRecording;
+  mediaFolderOf: (userId: string) => MediaFolder;
+  pickFile: PickFile;
+  shareDownload: ShareDownload;
+  sharePdf: SharePdf;
   DateTimeInput: ComponentType<DateTimeInputProps>;
 }

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { PROFILE_STEP_COUNT, ProfileSteps } from '@/components/onboarding/ProfileSteps';
 import { StepCount } from '@/components/onboarding/StepScreen';
-import * as devices from '@/wiring/devices/ui';
-import * as logging from '@/wiring/logging/ui';
+import { HealthPermissionStep } from '@/components/devices/HealthPermissionStep';
+import { ReminderStep } from '@/components/reminders/ReminderStep';
 
-const PERMISSION_STEPS = [...devices.onboardingSteps, ...logging.onboardingSteps];
+const PERMISSION_STEPS = [HealthPermissionStep, ReminderStep];
 const STEP_COUNT = PROFILE_STEP_COUNT + PERMISSION_STEPS.length;
 
 export default function OnboardingRoute(): ReactNode {

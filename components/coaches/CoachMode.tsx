@@ -10,8 +10,8 @@ import { OfflineNotice } from '@/components/ui/Notice';
 import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';
 import { useNow } from '@/context/clock';
-import * as chat from '@/wiring/chat/ui';
-import * as video from '@/wiring/video/ui';
+import { CoachChats } from '@/components/chat/CoachChats';
+import { CoachCalendar } from '@/components/consults/CoachCalendar';
 
 const VIEWS = { members: 'Members', chats: 'Chats', calendar: 'Calendar' };
 const SEARCH_FROM_MEMBERS = 10;
@@ -29,8 +29,8 @@ export function CoachMode(): ReactNode {
   return (
     <TabScreen title="Coach mode" rows={view === 'members' ? rows : []}>
       <Segments options={VIEWS} value={view} onChange={setView} />
-      {view === 'chats' && <chat.CoachChats />}
-      {view === 'calendar' && <video.CoachCalendar />}
+      {view === 'chats' && <CoachChats />}
+      {view === 'calendar' && <CoachCalendar />}
       {view === 'members' && (
         <Loaded query={coached}>
           {({ members }) =>

@@ -1,15 +1,21 @@
 import { useOutboxSender } from '@/api/entries';
 import { usePurchaseReporter } from '@/api/billing';
 import { useSocketConnection } from '@/api/socket';
-import * as chat from '@/wiring/chat/ui';
-import * as video from '@/wiring/video/ui';
+import { useChatDelivery } from '@/api/chatOutbox';
+import { usePhotoSender } from '@/api/photos';
+import { useCaptureSender } from '@/api/drafts';
+import { useKeepFoodLists } from '@/api/foods';
+import { ReminderKeeper } from '@/components/reminders/ReminderKeeper';
+import type { ReactNode } from 'react';
 
 /** What runs for as long as someone is signed in, whichever screen is showing. */
-export function BackgroundWork(): null {
+export function BackgroundWork(): ReactNode {
   useOutboxSender();
   useSocketConnection();
-  chat.useBackgroundWork();
-  video.useBackgroundWork();
+  useChatDelivery();
+  usePhotoSender();
+  useCaptureSender();
+  useKeepFoodLists();
   usePurchaseReporter();
-  return null;
+  return <ReminderKeeper />;
 }

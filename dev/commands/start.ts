@@ -26,6 +26,7 @@ function describe(apiUrl: string, isOnLan: boolean): string {
     `  Preview       http://localhost:${metroPort}`,
     `  On a phone    ${phone}`,
     `  API           ${apiUrl}`,
+    `  AI            ${process.env.AI_BASE_URL ?? 'a stand-in with fixed answers. Set AI_BASE_URL and AI_MODEL for your own.'}`,
     '',
     'Press "Sign in" and pick a test login:',
     ...logins,

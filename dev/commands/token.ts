@@ -3,15 +3,13 @@ import { LOGINS, onboardLogin, userOfLogin } from '@/dev/logins';
 import { seedOnce } from '@/dev/seed';
 import { startSession } from '@/server/accounts/sessions';
 import type { Db } from '@/server/database/connect';
-import * as community from '@/wiring/community/seed';
-import * as logging from '@/wiring/logging/seed';
 import { grantAYear } from '@/dev/seed/programs';
+import { acceptTerms } from '@/server/community/profiles';
 
 async function createMember(db: Db, login: string, now: Date): Promise<void> {
   const member = await onboardLogin(db, login, { aiConsent: true }, now);
   if (login.startsWith('premium-')) await grantAYear(db, member, now);
-  await community.prepareLogin(db, member, login, now);
-  await logging.prepareLogin(db, member, login, now);
+  await acceptTerms(db, member.id, now);
 }
 
 async function main(): Promise<void> {

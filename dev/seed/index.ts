@@ -1,12 +1,13 @@
 import { createCast } from '@/dev/seed/cast';
 import { seedLogs } from '@/dev/seed/logs';
 import type { Db } from '@/server/database/connect';
-import * as community from '@/wiring/community/seed';
-import * as devices from '@/wiring/devices/seed';
-import * as logging from '@/wiring/logging/seed';
 import { seedPrograms } from '@/dev/seed/programs';
-import * as video from '@/wiring/video/seed';
-import * as chat from '@/wiring/chat/seed';
+import { seedMedicines } from '@/dev/seed/medicines';
+import { seedFoods } from '@/dev/seed/foods';
+import { seedCommunity } from '@/dev/seed/community';
+import { seedChat } from '@/dev/seed/chat';
+import { seedConsults } from '@/dev/seed/consults';
+import { sql } from 'kysely';
 
 /** Fills an empty database with demo data, and leaves any other alone. */
 export async function seedOnce(db: Db, now: Date): Promise<void> {
@@ -16,9 +17,11 @@ export async function seedOnce(db: Db, now: Date): Promise<void> {
   const cast = await createCast(db, now);
   await seedLogs(db, cast, now);
   await seedPrograms(db, cast, now);
-  await logging.seed(db, cast, now);
-  await devices.seed(db, cast, now);
-  await community.seed(db, cast, now);
-  await chat.seed(db, cast, now);
-  await video.seed(db, cast, now);
+  await seedMedicines(db, cast, now);
+  await seedFoods(db, cast);
+  await seedCommunity(db, cast, now);
+  await seedChat(db, cast, now);
+  await seedConsults(db, cast, now);
+  // Otherwise the first screens are planned on statistics that say every table is empty.
+  await sql`vacuum analyze`.execute(db);
 }

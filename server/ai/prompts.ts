@@ -1,4 +1,5 @@
-import { formatInZone } from '@/core/time';
+import { TZDate } from '@date-fns/tz';
+import { format } from 'date-fns/format';
 import type { MemberWeek, NudgeRequest, TextToRead } from '@/server/ai/client';
 
 const ITEMS = '{"items":[{"name":string,"grams":number,"carbsG":number,"kcal":number}]}';
@@ -18,7 +19,7 @@ vital: {"kind":"weight"|"bp"|"heartRate"|"hba1c","numbers":[number]}, in kg, mmH
 sleep: {"start":string,"end":string}
 medicine: {"medicationId":string,"dose":string,"status":"taken"|"skipped"}
 
-Times are ISO 8601 with seconds and an offset. It is now ${formatInZone(now, zone, "EEEE yyyy-MM-dd'T'HH:mm:ssxxx")}.
+Times are ISO 8601 with seconds and an offset. It is now ${format(new TZDate(now, zone), "EEEE yyyy-MM-dd'T'HH:mm:ssxxx")}.
 Glucose without a unit is in ${glucoseUnit}. 1 mmol/L is 18.016 mg/dL.
 The user's medicines: ${JSON.stringify(medications)}.
 The type that the user selected: ${type ?? 'none'}.

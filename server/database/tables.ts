@@ -1,25 +1,41 @@
 import type { AccountTables } from '@/server/accounts/tables';
-import type { CoachTables } from '@/server/coaches/tables';
 import type { EntryTables } from '@/server/entries/tables';
 import type { FlagTables } from '@/server/flags/tables';
-import type { Tables as Community } from '@/wiring/community/server-types';
-import type { Tables as Devices } from '@/wiring/devices/server-types';
-import type { Tables as Logging } from '@/wiring/logging/server-types';
+import type { MedicineTables } from '@/server/medicines/tables';
+import type { FoodTables } from '@/server/foods/tables';
+import type { PhotoTables } from '@/server/photos/tables';
+import type { DeviceTables } from '@/server/devices/tables';
 import type { BillingTables } from '@/server/billing/tables';
 import type { ProgramTables } from '@/server/programs/tables';
-import type { Tables as Chat } from '@/wiring/chat/server-types';
-import type { Tables as Video } from '@/wiring/video/server-types';
+import type { CommunityTables } from '@/server/community/tables';
+import type { ChallengeTables } from '@/server/challenges/tables';
+import type { CircleTables } from '@/server/circles/tables';
+import type { ModerationTables } from '@/server/moderation/tables';
+import type { CoachTables } from '@/server/coaches/tables';
+import type { ChatTables } from '@/server/chat/tables';
+import type { AiCoachTables } from '@/server/aiCoach/tables';
+import type { ConsultTables } from '@/server/consults/tables';
+import type { LiveSessionTables } from '@/server/liveSessions/tables';
+import type { CallTables } from '@/server/calls/tables';
 
 export interface Tables
   extends
     AccountTables,
     EntryTables,
     FlagTables,
-    CoachTables,
+    MedicineTables,
+    FoodTables,
+    PhotoTables,
+    DeviceTables,
     BillingTables,
     ProgramTables,
-    Logging,
-    Devices,
-    Community,
-    Chat,
-    Video {}
+    CommunityTables,
+    ChallengeTables,
+    CircleTables,
+    ModerationTables,
+    CoachTables,
+    ChatTables,
+    AiCoachTables,
+    ConsultTables,
+    LiveSessionTables,
+    CallTables {}

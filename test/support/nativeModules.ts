@@ -14,3 +14,10 @@ jest.mock('expo-crypto', () => ({
 }));
 
 jest.mock('expo-network', () => jest.requireActual('@/test/support/radio').expoNetwork);
+
+jest.mock('expo-camera', () => jest.requireActual('@/test/support/camera').expoCamera);
+jest.mock('expo-image-picker', () => jest.requireActual('@/test/support/camera').expoImagePicker);
+jest.mock(
+  'expo-image-manipulator',
+  () => jest.requireActual('@/test/support/camera').expoImageManipulator,
+);

@@ -10,11 +10,12 @@ import { clock } from '@/test/support/clock';
 import { tap, waitUntilGone } from '@/test/support/gestures';
 import { startLink } from '@/test/support/link';
 import { setRadio } from '@/test/support/radio';
-import * as devices from '@/wiring/devices/test';
-import * as logging from '@/wiring/logging/test';
 import { createTestStore } from '@/test/support/billing';
-import * as video from '@/wiring/video/test';
-import * as trends from '@/wiring/trends/test';
+import { createFakePush } from '@/dev/standIns/push';
+import { emptyHealthSource } from '@/dev/standIns/healthSource';
+import { createFakeCalling } from '@/test/support/fakeCalling';
+import { startSilentRecording } from '@/dev/standIns/recorder';
+import { storedMediaFolderOf } from '@/dev/standIns/mediaFiles';
 
 process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 
@@ -88,10 +89,13 @@ export function setUpPhone(server) {
       billing: createTestStore(),
       signInWithProvider: async () => phone.login,
       DateTimeInput: TypedDateTimeInput,
-      ...logging.testServices(),
-      ...devices.testServices(),
-      ...video.testServices(),
-      ...trends.testServices(),
+      push: createFakePush(),
+      healthSource: emptyHealthSource(),
+      calling: createFakeCalling(),
+      startRecording: startSilentRecording,
+      mediaFolderOf: storedMediaFolderOf,
+      pickFile: async () => null,
+      sharePdf: async () => {},
     };
   });
 

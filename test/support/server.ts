@@ -4,8 +4,8 @@ import { buildServer } from '@/server/app';
 import { clock, NOW } from '@/test/support/clock';
 import { createTestDatabase } from '@/test/support/database';
 import { peopleOf } from '@/test/support/people';
-import { testServerParts } from '@/wiring/logging/server-parts';
-import { fakeVerifier } from '@/dev/store/proofs';
+import { createFakeAi } from '@/test/support/fakeAi';
+import { serverStandIns } from '@/dev/serverStandIns';
 
 /** Takes a login's name as its ID token. The real checks have tests of their own. */
 const trustingIdentity = {
@@ -20,9 +20,8 @@ export function testServices(database, overrides = {}) {
     databaseUrl: database.url,
     now: clock.now,
     identity: trustingIdentity,
-    contactEmail: 'help@evenkeel.example',
-    purchaseVerifier: fakeVerifier,
-    ...testServerParts(),
+    ai: createFakeAi(),
+    ...serverStandIns,
     ...overrides,
   };
 }

@@ -3,10 +3,10 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useMe } from '@/api/me';
 import { TabBar } from '@/components/navigation/TabBar';
-import * as chat from '@/wiring/chat/ui';
+import { useUnreadCount } from '@/api/chat';
 
 export default function TabsLayout(): ReactNode {
-  const unread = chat.useUnreadCount();
+  const unread = useUnreadCount();
   if (!useMe().onboarded) return <Redirect href="/onboarding" />;
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>

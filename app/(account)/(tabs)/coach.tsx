@@ -3,16 +3,16 @@ import { useMe } from '@/api/me';
 import { CoachMode } from '@/components/coaches/CoachMode';
 import { MyCoaches } from '@/components/coaches/MyCoaches';
 import { TabScreen } from '@/components/navigation/TabScreen';
-import * as chat from '@/wiring/chat/ui';
-import * as video from '@/wiring/video/ui';
+import { AiCoachCard } from '@/components/aiCoach/AiCoachCard';
+import { MyConsults } from '@/components/consults/MyConsults';
 
 export default function CoachRoute(): ReactNode {
   if (useMe().role !== 'member') return <CoachMode />;
   return (
     <TabScreen title="Coach">
-      <chat.AiCoachCard />
+      <AiCoachCard />
       <MyCoaches />
-      <video.MyConsults />
+      <MyConsults />
     </TabScreen>
   );
 }

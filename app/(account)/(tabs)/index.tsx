@@ -8,14 +8,18 @@ import { QuickLogBar } from '@/components/today/QuickLogBar';
 import { Button } from '@/components/ui/Button';
 import { useLocalDay } from '@/context/clock';
 import { formatDay } from '@/core/wording';
-import * as community from '@/wiring/community/ui';
-import * as devices from '@/wiring/devices/ui';
-import * as logging from '@/wiring/logging/ui';
 import { TodaysTasks } from '@/components/programs/TodaysTasks';
 import { NewCoachNotices } from '@/components/coaches/NewCoachNotices';
-import * as chat from '@/wiring/chat/ui';
-import * as video from '@/wiring/video/ui';
 import { ZoneOffer } from '@/components/settings/ZoneOffer';
+import { SyncProgress } from '@/components/devices/SyncProgress';
+import { ConsultNotices } from '@/components/consults/ConsultNotices';
+import { LoggingNotice } from '@/components/reminders/LoggingNotice';
+import { WaitingCaptures } from '@/components/drafts/WaitingCaptures';
+import { RecentEpisodes } from '@/components/alerts/RecentEpisodes';
+import { DosesToday } from '@/components/medicines/DosesToday';
+import { TodayNudge } from '@/components/aiCoach/TodayNudge';
+import { ActiveChallenges } from '@/components/challenges/ActiveChallenges';
+import { UnreadUpdates } from '@/components/community/notices';
 
 export default function TodayRoute(): ReactNode {
   const today = useLocalDay(useMe().timezone);
@@ -32,18 +36,19 @@ export default function TodayRoute(): ReactNode {
     <TabScreen title="Today" subtitle={formatDay(today, 'EEEE, MMMM d')} accessory={history}>
       <QuickLogBar />
       <OutboxNotice />
-      <devices.TodayTop />
-      <logging.TodayTop />
-      <community.TodayTop />
-      <video.TodayTop />
+      <SyncProgress />
+      <ConsultNotices />
+      <LoggingNotice />
+      <WaitingCaptures />
       <NewCoachNotices />
-      <ZoneOffer />
       <Figures today={today} />
-      <devices.TodayCards />
-      <chat.TodayNudge />
-      <logging.TodayCards />
+      <RecentEpisodes />
+      <DosesToday />
+      <TodayNudge />
       <TodaysTasks />
-      <community.TodayCards />
+      <ActiveChallenges />
+      <UnreadUpdates />
+      <ZoneOffer />
     </TabScreen>
   );
 }

@@ -7,9 +7,11 @@ import { IdentityCard } from '@/components/settings/IdentityCard';
 import { SignOutRow } from '@/components/settings/SignOutRow';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import * as community from '@/wiring/community/ui';
-import * as devices from '@/wiring/devices/ui';
-import * as logging from '@/wiring/logging/ui';
+import { ReminderBanner } from '@/components/reminders/ReminderBanner';
+import { Badges } from '@/components/challenges/Badges';
+import { DevicesRow } from '@/components/devices/DevicesRow';
+import { CommunityProfileRow } from '@/components/community/rows';
+import { LOOKS } from '@/components/entries/looks';
 
 const open = (path: string) => (): void => router.push(path);
 
@@ -24,11 +26,18 @@ export default function ProfileRoute(): ReactNode {
         </Card>
       )}
       <PlanCard onPress={open('/subscription')} />
-      <logging.ReminderBanner />
-      <community.ProfileCards />
+      <ReminderBanner />
+      <Badges />
       <Card title="Health" isList>
-        <logging.ProfileRows />
-        <devices.ProfileRows />
+        <ListRow {...LOOKS.medicine} title="Medicines" onPress={open('/medicines')} />
+        <ListRow {...LOOKS.meal} title="My foods and meals" onPress={open('/foods')} />
+        <ListRow
+          icon="notifications-outline"
+          tone="purple"
+          title="Reminders"
+          onPress={open('/reminders')}
+        />
+        <DevicesRow />
         <ListRow icon="map-outline" tone="teal" title="Programs" onPress={open('/programs')} />
       </Card>
       <Card title="Settings" isList>
@@ -51,7 +60,7 @@ export default function ProfileRoute(): ReactNode {
           detail="Coaches, the AI and location"
           onPress={open('/settings/privacy')}
         />
-        <community.ProfileRows />
+        <CommunityProfileRow />
       </Card>
       <Card title="Account" isList>
         <ListRow

@@ -3,17 +3,17 @@ import type { ReactNode } from 'react';
 import { useMe } from '@/api/me';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
-import * as community from '@/wiring/community/ui';
-import * as chat from '@/wiring/chat/ui';
 import { ListRow } from '@/components/ui/ListRow';
+import { CommunityAdminRows } from '@/components/community/rows';
+import { ReportedRepliesRow } from '@/components/aiCoach/ReportedReplies';
 
 export default function AdminRoute(): ReactNode {
   if (useMe().role !== 'admin') return <Redirect href="/" />;
   return (
     <Screen title="Admin panel">
       <Card isList>
-        <community.AdminRows />
-        <chat.AdminRows />
+        <CommunityAdminRows />
+        <ReportedRepliesRow />
         <ListRow
           icon="medkit-outline"
           tone="blue"

@@ -1,0 +1,72 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- Those modules throw when loaded anywhere else. */
+import { isRunningInExpoGo } from 'expo';
+import { Platform } from 'react-native';
+import type { Services } from '@/services/services';
+import { secureStore } from '@/services/secrets';
+import { SystemDateTimeInput } from '@/services/DateTimeInput';
+import { mediaFolderOf } from '@/services/mediaFiles';
+import { pickDocument } from '@/services/pickFile';
+import { shareDownload } from '@/services/download';
+import { sharePdf } from '@/services/pdf';
+import { plainSecrets } from '@/dev/standIns/secrets';
+import { BrowserDateTimeInput } from '@/dev/standIns/BrowserDateTimeInput';
+import { storedMediaFolderOf } from '@/dev/standIns/mediaFiles';
+import { pickBrowserFile } from '@/dev/standIns/pickFile';
+import { saveInBrowser } from '@/dev/standIns/download';
+import { openForPrinting } from '@/dev/standIns/pdf';
+import { createTickingPush } from '@/dev/standIns/push';
+import { startSilentRecording } from '@/dev/standIns/recorder';
+import { browserCalling } from '@/dev/standIns/calling';
+import { expoGoCalling } from '@/dev/standIns/calling';
+
+type NativeParts = Omit<
+  Services,
+  'apiUrl' | 'now' | 'phoneZone' | 'signInWithProvider' | 'billing' | 'healthSource'
+>;
+
+const ON_ANY_PHONE = {
+  secrets: secureStore,
+  DateTimeInput: SystemDateTimeInput,
+  mediaFolderOf,
+  pickFile: pickDocument,
+  shareDownload,
+  sharePdf,
+};
+
+function inPreview(): NativeParts {
+  return {
+    secrets: plainSecrets,
+    DateTimeInput: BrowserDateTimeInput,
+    mediaFolderOf: storedMediaFolderOf,
+    pickFile: pickBrowserFile,
+    shareDownload: saveInBrowser,
+    sharePdf: openForPrinting,
+    push: createTickingPush(),
+    startRecording: startSilentRecording,
+    calling: browserCalling,
+  };
+}
+
+function inExpoGo(): NativeParts {
+  return {
+    ...ON_ANY_PHONE,
+    push: createTickingPush(),
+    startRecording: startSilentRecording,
+    calling: expoGoCalling,
+  };
+}
+
+function inDevelopmentBuild(): NativeParts {
+  return {
+    ...ON_ANY_PHONE,
+    push: require('@/services/push').localPush,
+    startRecording: require('@/services/recorder').startRecording,
+    calling: require('@/services/calling').phoneCalling,
+  };
+}
+
+/** The real adapter wherever its native module exists, and a stand-in elsewhere. */
+export function nativeParts(): NativeParts {
+  if (Platform.OS === 'web') return inPreview();
+  return isRunningInExpoGo() ? inExpoGo() : inDevelopmentBuild();
+}

@@ -1,2 +1,0 @@
-// jest.mock calls for native modules.
-export {};

@@ -1,1 +1,0 @@
-export { seedChat as seed } from '@/dev/seed/chat';

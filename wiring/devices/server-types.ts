@@ -1,1 +1,0 @@
-export type { DeviceTables as Tables } from '@/server/devices/tables';

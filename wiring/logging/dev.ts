@@ -1,4 +1,0 @@
-import { loggingServices } from '@/dev/loggingServices';
-import type { Services } from '@/wiring/logging/services';
-
-export const services: Services = loggingServices;

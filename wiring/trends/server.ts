@@ -1,5 +1,0 @@
-import type { Api } from '@/server/http/api';
-import type { ServerServices } from '@/server/services';
-
-export const migrations: Record<string, string> = {};
-export const routes: ((api: Api, services: ServerServices) => void)[] = [];

@@ -1,5 +1,0 @@
-import type { SharePdf } from '@/services/pdf';
-
-export interface Services {
-  sharePdf: SharePdf;
-}

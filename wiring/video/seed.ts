@@ -1,1 +1,0 @@
-export { seedConsults as seed } from '@/dev/seed/consults';

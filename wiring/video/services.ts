@@ -1,5 +1,0 @@
-import type { Calling } from '@/services/calling';
-
-export interface Services {
-  calling: Calling;
-}
