@@ -12,7 +12,7 @@ import { createChallenge } from '@/server/challenges/editor';
 import { joinChallenge } from '@/server/challenges/membership';
 import type { ChallengeRow } from '@/server/challenges/tables';
 import type { Db } from '@/server/database/connect';
-import { saveEntries } from '@/server/entries/save';
+import { storeEntries } from '@/server/entries/save';
 
 const WALKED_DAYS = 35;
 
@@ -32,7 +32,7 @@ async function walk(db: Db, member: UserRow, days: string[], now: Date): Promise
   const entries = days.map((day) =>
     syncedDay(member, day, usual * vary(`${member.name} ${day}`, 0.6, 1.4)),
   );
-  await saveEntries(db, member.id, entries, now);
+  await storeEntries(db, member.id, entries, now);
 }
 
 async function keepHabit(
@@ -149,5 +149,5 @@ export async function seedChallenges(
   await Promise.all(strollers.map((member) => keepHabit(db, member, habit, inDays(-1))));
 
   const runner = crowd.named['Marathon Mo'];
-  await saveEntries(db, runner.id, [syncedDay(runner, inDays(-2), 61_480)], now);
+  await storeEntries(db, runner.id, [syncedDay(runner, inDays(-2), 61_480)], now);
 }

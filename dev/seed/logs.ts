@@ -16,7 +16,7 @@ import { sensorReadings } from '@/dev/seed/sensor';
 import { vary } from '@/dev/seed/variety';
 import type { UserRow } from '@/server/accounts/tables';
 import type { Db } from '@/server/database/connect';
-import { saveEntries } from '@/server/entries/save';
+import { storeEntries } from '@/server/entries/save';
 
 interface DemoDay {
   day: string;
@@ -142,7 +142,7 @@ async function logDays(
       at: (clockTime) => atLocalTime(day, clockTime, zone),
       some: (what, min, max) => Math.round(vary(`${member.name} ${day} ${what}`, min, max)),
     });
-    await saveEntries(
+    await storeEntries(
       db,
       member.id,
       entries.filter((entry) => entry.takenAt <= now.toISOString()),

@@ -7,7 +7,7 @@ import { type Cast, DEMO_DAYS } from '@/dev/seed/cast';
 import { vary } from '@/dev/seed/variety';
 import type { UserRow } from '@/server/accounts/tables';
 import type { Db } from '@/server/database/connect';
-import { saveEntries } from '@/server/entries/save';
+import { storeEntries } from '@/server/entries/save';
 import { saveMedication } from '@/server/medicines/medications';
 
 function daily(name: string, dose: string, ...schedule: string[]): MedicationFields {
@@ -44,7 +44,7 @@ async function prescribe(
   for (const fields of medicines) {
     const medication = await saveMedication(db, member.id, { ...fields, id: randomUUID() }, added);
     const marks = scheduledDoses(medication, eachDay(firstDay, today), zone).flatMap(markOf);
-    await saveEntries(
+    await storeEntries(
       db,
       member.id,
       marks.filter(({ takenAt }) => takenAt <= now.toISOString()),

@@ -1,6 +1,6 @@
 import type { Condition, Goal } from '@/core/accounts/user';
 import type { Nudge } from '@/core/aiCoach/nudge';
-import type { DayFigure } from '@/core/trends/trend';
+import type { DayFigure } from '@/core/trends/indicators';
 import type { Medication } from '@/core/medicines/medication';
 import type { PhraseSetting } from '@/core/phrases/toDraft';
 

@@ -6,7 +6,7 @@ import type { MemberWeek } from '@/server/ai/client';
 import type { Db } from '@/server/database/connect';
 import { entriesInPeriod } from '@/server/entries/read';
 import { listMedications } from '@/server/medicines/medications';
-import { glucoseTrend } from '@/server/trends/glucose';
+import { glucoseFigures } from '@/server/trends/glucose';
 import { indicators } from '@/server/trends/indicators';
 
 const MAX_FOODS = 40;
@@ -15,8 +15,8 @@ const MAX_WEIGHTS = 14;
 /** All that the AI coach learns of a member: the 7 days up to `lastDay`, with no name and no notes. */
 export async function weekOf(db: Db, member: UserRow, lastDay: string): Promise<MemberWeek> {
   const period = periodOfDays(shiftDay(lastDay, -6), lastDay, member.timezone);
-  const { count, meanMgdl, inRangePercent } = await glucoseTrend(db, member.id, period);
-  const { steps, sleepMinutes, weightKg } = await indicators(db, member, period);
+  const { count, meanMgdl, inRangePercent } = await glucoseFigures(db, member.id, period);
+  const { steps, sleepMinutes, vitals } = await indicators(db, member, period);
   const meals = entriesOfType(await entriesInPeriod(db, member.id, ['meal'], period), 'meal');
   return {
     conditions: member.conditions,
@@ -29,7 +29,7 @@ export async function weekOf(db: Db, member: UserRow, lastDay: string): Promise<
     },
     steps,
     sleepMinutes,
-    weightsKg: weightKg.slice(-MAX_WEIGHTS).map(({ value }) => value),
+    weightsKg: vitals.weight.points.slice(-MAX_WEIGHTS).flatMap(({ numbers }) => numbers),
     foods: meals
       .flatMap(({ value }) => value.items)
       .slice(-MAX_FOODS)

@@ -7,7 +7,7 @@ import { memberQuerySchema, readableMember } from '@/server/coaches/access';
 import { listHistory } from '@/server/entries/history';
 import { findEntry, listEntries } from '@/server/entries/read';
 import { deleteEntry } from '@/server/entries/remove';
-import { saveEntries } from '@/server/entries/save';
+import { storeEntries } from '@/server/entries/save';
 import { type Api, doneSchema, idParamsSchema } from '@/server/http/api';
 import { pageQuerySchema } from '@/server/http/paging';
 import type { ServerServices } from '@/server/services';
@@ -39,7 +39,7 @@ export function entryRoutes(api: Api, { db, now }: ServerServices): void {
       body: batchSchema,
       response: { 200: batchResultSchema },
     },
-    handler: ({ user, body }) => saveEntries(db, user.id, body.entries, now()),
+    handler: ({ user, body }) => storeEntries(db, user.id, body.entries, now()),
   });
 
   api.get('/v1/entries', {

@@ -70,7 +70,7 @@ function planWrites(sent: Entry[], known: Map<number, KnownEntry>): Plan {
  * The one way in for entries. A known device record id or id replaces what is stored. It is a
  * duplicate when nothing differs, when the member has deleted it, or when it echoes another origin.
  */
-export async function saveEntries(
+export async function storeEntries(
   db: Db,
   userId: string,
   candidates: unknown[],

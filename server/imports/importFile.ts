@@ -9,7 +9,7 @@ import { inBatches } from '@/core/entries/batch';
 import type { Entry } from '@/core/entries/entry';
 import { toInstant } from '@/core/time';
 import type { Db } from '@/server/database/connect';
-import { saveEntries } from '@/server/entries/save';
+import { storeEntries } from '@/server/entries/save';
 import { settleDateOrder } from '@/server/imports/dates';
 import { findLayout, type Layout } from '@/server/imports/layout';
 import { type FileReading, timeReadings } from '@/server/imports/readings';
@@ -75,7 +75,7 @@ export async function importGlucoseFile(
 
   for (const batch of inBatches(readings)) {
     const entries = batch.map((reading) => entryOf(reading, layout));
-    const { saved, duplicates } = await saveEntries(db, userId, entries, now);
+    const { saved, duplicates } = await storeEntries(db, userId, entries, now);
     report.saved += saved;
     report.duplicates += duplicates;
   }

@@ -32,5 +32,3 @@ export async function glucoseFigures(
   const inRangePercent = count > 0 ? (100 * rangeCounts.inRange) / count : null;
   return { count, meanMgdl, inRangePercent, cvPercent, rangeCounts };
 }
-
-export { glucoseFigures as glucoseTrend };

@@ -34,11 +34,7 @@ export async function vitalsOf(db: Db, id: string, period: Period): Promise<Indi
   };
 }
 
-export async function indicators(
-  db: Db,
-  person: Person,
-  period: Period,
-): Promise<Indicators & { weightKg: { value: number }[] }> {
+export async function indicators(db: Db, person: Person, period: Period): Promise<Indicators> {
   const { id, timezone } = person;
   const firstDay = localDay(period.from, timezone);
   const lastDay = lastDayOf(period, timezone);
@@ -63,7 +59,6 @@ export async function indicators(
 
   return {
     vitals,
-    weightKg: vitals.weight.points.flatMap(({ numbers }) => numbers.map((value) => ({ value }))),
     steps: since(firstDay, steps),
     sleepMinutes: since(firstDay, sleep),
     carbsG: since(firstDay, carbsByDay(entries, timezone)),
