@@ -1,11 +1,11 @@
 import type { AxiosInstance } from 'axios';
-import { createContext, type ReactNode, useLayoutEffect, useState } from 'react';
+import { createContext, useLayoutEffect, useState, type ReactNode } from 'react';
+import { io, type Socket } from 'socket.io-client';
 import { createHttp, refusalOf } from '@/api/http';
 import { ReplyCache } from '@/api/queryClient';
 import { useRequired } from '@/context/required';
 import { useServices } from '@/context/services';
-import { type OpenSession, useSession } from '@/context/session';
-import { io, type Socket } from 'socket.io-client';
+import { useSession, type OpenSession } from '@/context/session';
 
 export interface Account extends OpenSession {
   /** Tied to this session's token for good, so a late request cannot go out as someone else. */

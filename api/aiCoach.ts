@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { ME_KEY } from '@/api/me';
-import { type Pages, usePages, useRead, useWrite, type Write } from '@/api/requests';
+import { usePages, useRead, useWrite, type Pages, type Write } from '@/api/requests';
 import type { Allowance, Exchange, Question, ReportedReply } from '@/core/aiCoach/exchange';
 import type { Nudge } from '@/core/aiCoach/nudge';
 import { MINUTE_MS } from '@/core/time';

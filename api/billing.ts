@@ -5,13 +5,13 @@ import { isFinal } from '@/api/http';
 import { useShelf } from '@/api/kept';
 import { ME_KEY } from '@/api/me';
 import { PEOPLE_KEY } from '@/api/people';
+import { refreshReads } from '@/api/refresh';
 import { useRead, useWrite, type Write } from '@/api/requests';
 import { keepSending } from '@/api/retryLoop';
 import { useServices } from '@/context/services';
 import type { Entitlement } from '@/core/billing/entitlement';
 import type { Billing, StorePlan } from '@/services/billing';
 import { UNREPORTED_PROOFS } from '@/storage/billing';
-import { refreshReads } from '@/api/refresh';
 
 export function useEntitlement(): UseQueryResult<Entitlement> {
   return useRead(ME_KEY, '/v1/billing');

@@ -6,9 +6,9 @@ import { TIMEOUT_MS } from '@/api/http';
 import { useRead } from '@/api/requests';
 import { ask } from '@/api/socket';
 import { useServices } from '@/context/services';
-import { type Call, joinCall, type Signalling } from '@/core/calls/call';
+import { joinCall, type Call, type Signalling } from '@/core/calls/call';
 import type { Room } from '@/core/calls/room';
-import { type CallState, JOINING } from '@/core/calls/state';
+import { JOINING, type CallState } from '@/core/calls/state';
 
 const CALLS_KEY = ['calls'];
 

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { ENTRIES_KEY } from '@/api/entries';
-import { type Pages, usePages, useRead, useWrite, type Write } from '@/api/requests';
+import { usePages, useRead, useWrite, type Pages, type Write } from '@/api/requests';
 import type { Badge } from '@/core/challenges/badges';
 import type { Challenge, ChallengeRules } from '@/core/challenges/challenge';
 import type { BoardRow, Leaderboard } from '@/core/challenges/leaderboard';

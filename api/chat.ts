@@ -6,12 +6,12 @@ import { isFinal, refusalOf } from '@/api/http';
 import { useKeptList } from '@/api/kept';
 import { ME_KEY } from '@/api/me';
 import { refreshReads } from '@/api/refresh';
-import { type Pages, usePages } from '@/api/requests';
+import { usePages, type Pages } from '@/api/requests';
 import { startRetryLoop } from '@/api/retryLoop';
 import { ask, useIsConnected, useSocketEvent } from '@/api/socket';
 import {
-  type Conversation,
   conversationSchema,
+  type Conversation,
   type Message,
   type Presence,
 } from '@/core/chat/message';

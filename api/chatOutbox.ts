@@ -78,8 +78,9 @@ function useMessageSender(): void {
     const loop = startRetryLoop(async () => {
       const waitingForPhoto = new Set<string>();
       for (const message of inOrder(outbox.list()).filter(({ refusal }) => !refusal)) {
-        if (message.photoId && photoOutbox.get(message.photoId))
+        if (message.photoId && photoOutbox.get(message.photoId)) {
           waitingForPhoto.add(message.conversationId);
+        }
         if (!waitingForPhoto.has(message.conversationId)) await send(message);
       }
     });

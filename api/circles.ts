@@ -1,6 +1,6 @@
 import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
 import { COMMUNITY_KEY, MODERATION_KEY } from '@/api/community';
-import { type Pages, usePages, useRead, useWrite, type Write } from '@/api/requests';
+import { usePages, useRead, useWrite, type Pages, type Write } from '@/api/requests';
 import type { Block, Circle, CircleDetails } from '@/core/circles/circle';
 import type { NewPost, Post } from '@/core/circles/post';
 

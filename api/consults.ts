@@ -3,7 +3,7 @@ import { useKeptList } from '@/api/kept';
 import { ME_KEY } from '@/api/me';
 import { useRead, useWrite, type Write } from '@/api/requests';
 import type { Specialty } from '@/core/coaches/coach';
-import { type Booking, CALENDAR, type Consult } from '@/core/consults/consult';
+import { CALENDAR, type Booking, type Consult } from '@/core/consults/consult';
 import type { WeeklyHours } from '@/core/consults/hours';
 import type { Openings } from '@/core/consults/slots';
 import { CONSULTS } from '@/storage/consults';

@@ -1,13 +1,13 @@
-import { type AxiosInstance, isAxiosError } from 'axios';
+import { isAxiosError, type AxiosInstance } from 'axios';
 import { freshReadingOf } from '@/core/devices/freshReading';
-import { afterPage, type KindProgress, notStarted } from '@/core/devices/progress';
+import { afterPage, notStarted, type KindProgress } from '@/core/devices/progress';
 import {
-  type HealthKind,
   healthKindSchema,
   KindRefused,
+  type HealthKind,
   type RecordPage,
 } from '@/core/devices/records';
-import { type BatchResult, inBatches } from '@/core/entries/batch';
+import { inBatches, type BatchResult } from '@/core/entries/batch';
 import type { DraftOf } from '@/core/entries/entry';
 import type { HealthSource } from '@/services/health/healthSource';
 import type { Shelf } from '@/storage/shelf';

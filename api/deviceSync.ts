@@ -1,5 +1,5 @@
-import { findFreshReading, type RecordRoute, sendNewRecords } from '@/api/deviceRecords';
-import { type DeviceLink, deviceLinkSchema } from '@/core/devices/link';
+import { findFreshReading, sendNewRecords, type RecordRoute } from '@/api/deviceRecords';
+import { deviceLinkSchema, type DeviceLink } from '@/core/devices/link';
 import type { Access } from '@/core/devices/records';
 import type { DraftOf } from '@/core/entries/entry';
 import { alertFor } from '@/core/glucose/alerts';

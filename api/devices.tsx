@@ -1,23 +1,24 @@
 import {
   focusManager,
   onlineManager,
-  type QueryClient,
   useMutation,
   useQueryClient,
+  type QueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { createContext, type ReactNode, useEffect, useState } from 'react';
+import { createContext, useEffect, useState, type ReactNode } from 'react';
 import { useAccount } from '@/api/account';
-import { createDeviceSync, type DeviceSync, LINK_PATH, type SyncedEntries } from '@/api/deviceSync';
+import { createDeviceSync, LINK_PATH, type DeviceSync, type SyncedEntries } from '@/api/deviceSync';
 import { ENTRIES_KEY } from '@/api/entries';
 import { useShelf, useShelfItems } from '@/api/kept';
+import { refreshReads } from '@/api/refresh';
 import { useRead, type Write } from '@/api/requests';
 import { useRequired } from '@/context/required';
 import { useServices } from '@/context/services';
 import type { DeviceLink } from '@/core/devices/link';
-import { type KindProgress, notStarted } from '@/core/devices/progress';
-import { type Access, healthKindSchema } from '@/core/devices/records';
+import { notStarted, type KindProgress } from '@/core/devices/progress';
+import { healthKindSchema, type Access } from '@/core/devices/records';
 import type { DraftOf } from '@/core/entries/entry';
 import type { Episode } from '@/core/glucose/episodes';
 import { PHONE_LINK, SYNC_PROGRESS } from '@/storage/devices';
@@ -75,8 +76,9 @@ export function DeviceSyncProvider({ children }: { children: ReactNode }): React
 }
 
 function refreshAfterSync(queryClient: QueryClient): void {
-  for (const queryKey of [ENTRIES_KEY, DEVICES_KEY])
+  for (const queryKey of [ENTRIES_KEY, DEVICES_KEY]) {
     void queryClient.invalidateQueries({ queryKey });
+  }
 }
 
 /** The one sync, shared by every screen. */

@@ -9,10 +9,10 @@ import { asUpload, useMediaFolder, usePhotoWrites } from '@/api/photos';
 import { startRetryLoop } from '@/api/retryLoop';
 import { useServices } from '@/context/services';
 import {
-  type Capture,
-  type DraftsReply,
   draftsReplySchema,
   hasMoreDrafts,
+  type Capture,
+  type DraftsReply,
 } from '@/core/drafts/capture';
 import type { Draft } from '@/core/entries/entry';
 import type { MediaFolder } from '@/services/mediaFiles';

@@ -1,9 +1,10 @@
-import { type InfiniteData, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type InfiniteData, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useAccount } from '@/api/account';
 import { useKeptList, useShelf, useShelfItems } from '@/api/kept';
 import { sendOutbox } from '@/api/outbox';
-import { type Pages, usePages, useRead } from '@/api/requests';
+import { refreshReads } from '@/api/refresh';
+import { usePages, useRead, type Pages } from '@/api/requests';
 import { keepSending } from '@/api/retryLoop';
 import type { Entry, EntryType } from '@/core/entries/entry';
 import type { HistoryItem } from '@/core/entries/history';
@@ -79,7 +80,7 @@ export function useOutboxSender(): void {
   const queryClient = useQueryClient();
 
   useEffect(() => {
-    const refresh = (): Promise<void> => queryClient.invalidateQueries({ queryKey: ENTRIES_KEY });
+    const refresh = (): Promise<void> => refreshReads(queryClient, ENTRIES_KEY);
     return keepSending(outbox, () => sendOutbox(http, outbox, refresh));
   }, [http, outbox, queryClient]);
 }

@@ -1,5 +1,5 @@
-import { type AxiosInstance, create, isAxiosError } from 'axios';
-import { type RefusalReply, refusalSchema } from '@/core/realtime/acknowledgement';
+import { create, isAxiosError, type AxiosInstance } from 'axios';
+import { refusalSchema, type RefusalReply } from '@/core/realtime/acknowledgement';
 import { StorageError } from '@/storage/shelf';
 
 export const TIMEOUT_MS = 15_000;

@@ -1,4 +1,4 @@
-import { type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 import { useSyncExternalStore } from 'react';
 import { useAccount } from '@/api/account';

@@ -2,13 +2,13 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useAccount } from '@/api/account';
 import { createHttp } from '@/api/http';
 import { useShelf } from '@/api/kept';
+import { refreshReads } from '@/api/refresh';
 import type { Write } from '@/api/requests';
 import { useServices } from '@/context/services';
 import { useSession } from '@/context/session';
 import type { Provider, Session } from '@/core/accounts/session';
-import { type Profile, type User, userSchema } from '@/core/accounts/user';
+import { userSchema, type Profile, type User } from '@/core/accounts/user';
 import { PROFILE } from '@/storage/accounts';
-import { refreshReads } from '@/api/refresh';
 
 /** Every read that depends on the user's plan, role or coaches has a key that starts with this one. */
 export const ME_KEY = ['me'];

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { CHALLENGES_KEY } from '@/api/challenges';
 import { COMMUNITY_KEY, COMMUNITY_PROFILE_KEY, MODERATION_KEY } from '@/api/community';
-import { type Pages, usePages, useRead, useWrite, type Write } from '@/api/requests';
+import { usePages, useRead, useWrite, type Pages, type Write } from '@/api/requests';
 import type { CaseFile, QueueFilter, QueueItem, Subject } from '@/core/moderation/case';
 import type { LogEntry, NewSanction, Verdict } from '@/core/moderation/decision';
 import type { ModerationNotice } from '@/core/moderation/notice';

@@ -1,11 +1,11 @@
 import {
-  type QueryKey,
   useInfiniteQuery,
-  type UseInfiniteQueryResult,
   useMutation,
-  type UseMutationResult,
   useQuery,
   useQueryClient,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';

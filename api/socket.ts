@@ -4,8 +4,8 @@ import type { Socket } from 'socket.io-client';
 import { useAccount } from '@/api/account';
 import { SocketError, TIMEOUT_MS } from '@/api/http';
 import { ME_KEY } from '@/api/me';
-import type { Acknowledgement } from '@/core/realtime/acknowledgement';
 import { refreshReads } from '@/api/refresh';
+import type { Acknowledgement } from '@/core/realtime/acknowledgement';
 
 const RETRY_REFUSED_MS = 5000;
 

@@ -1,8 +1,8 @@
-import { createContext, type ReactNode, useEffect, useMemo, useState } from 'react';
+import { createContext, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { buildTheme, type Theme } from '@/constants/theme';
 import { useRequired } from '@/context/required';
-import { type Appearance, readAppearance, writeAppearance } from '@/storage/appearance';
+import { readAppearance, writeAppearance, type Appearance } from '@/storage/appearance';
 
 interface AppearanceValue {
   theme: Theme;

@@ -1,4 +1,4 @@
-import { type Reminder, reminderKey } from '@/core/reminders/reminder';
+import { reminderKey, type Reminder } from '@/core/reminders/reminder';
 import type { Push } from '@/services/push';
 
 let lastChange: Promise<unknown> = Promise.resolve();

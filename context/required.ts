@@ -1,4 +1,4 @@
-import { type Context, use } from 'react';
+import { use, type Context } from 'react';
 
 export function useRequired<Value>(context: Context<Value | null>): Value {
   const value = use(context);

@@ -1,13 +1,13 @@
-import { createContext, type ReactNode, useCallback, useEffect, useMemo, useState } from 'react';
+import { createContext, useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { z } from 'zod';
+import { cancelAllReminders } from '@/context/reminders';
 import { useRequired } from '@/context/required';
 import { useServices } from '@/context/services';
 import type { Session } from '@/core/accounts/session';
 import type { Secrets } from '@/services/secrets';
 import { PROFILE } from '@/storage/accounts';
-import { type AccountStorage, openAccountStorage } from '@/storage/accountStorage';
+import { openAccountStorage, type AccountStorage } from '@/storage/accountStorage';
 import { parseStored } from '@/storage/json';
-import { cancelAllReminders } from '@/context/reminders';
 
 const SESSION_KEY = 'session';
 const keptSessionSchema = z.object({ token: z.string(), userId: z.string() });

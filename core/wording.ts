@@ -4,8 +4,8 @@ import {
   HOUR_MS,
   localDay,
   MINUTE_MS,
-  type Moment,
   msBetween,
+  type Moment,
 } from '@/core/time';
 
 const counts = new Intl.NumberFormat('en-US', { maximumFractionDigits: 0 });

@@ -1,6 +1,6 @@
 import type { Provider } from '@/core/accounts/session';
 import { DEV_ISSUER } from '@/dev/logins';
-import { type IdentityProvider, openIdProvider } from '@/server/accounts/identity';
+import { openIdProvider, type IdentityProvider } from '@/server/accounts/identity';
 
 /** The real token checks, with each account filed under the test logins' fixed issuer. */
 export function devIdentity(provider: Provider): IdentityProvider {

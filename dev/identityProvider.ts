@@ -2,10 +2,10 @@ import { once } from 'node:events';
 import { createServer, type IncomingMessage } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import {
-  type MutableRedirectUri,
-  type MutableToken,
   OAuth2Issuer,
   OAuth2Service,
+  type MutableRedirectUri,
+  type MutableToken,
 } from 'oauth2-mock-server';
 import type { Provider } from '@/core/accounts/session';
 import { LOGINS } from '@/dev/logins';

@@ -4,14 +4,14 @@ import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { Root } from '@/components/navigation/Root';
-import type { Services } from '@/services/services';
 import { nativeParts } from '@/dev/nativeParts';
+import { fakeHealthSource } from '@/dev/standIns/healthSource';
 import { createFakeStore } from '@/dev/store/fakeStore';
 import { ledgerOfSignedInLogin } from '@/dev/store/ledger';
-import { phoneZone } from '@/services/zone';
-import { signInWithBrowser } from '@/services/signIn';
-import { fakeHealthSource } from '@/dev/standIns/healthSource';
 import { StoreControl } from '@/dev/store/StoreControl';
+import type { Services } from '@/services/services';
+import { signInWithBrowser } from '@/services/signIn';
+import { phoneZone } from '@/services/zone';
 
 const now = (): Date => new Date();
 const parts = nativeParts();

@@ -1,23 +1,22 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- Those modules throw when loaded anywhere else. */
 import { isRunningInExpoGo } from 'expo';
 import { Platform } from 'react-native';
-import type { Services } from '@/services/services';
-import { secureStore } from '@/services/secrets';
-import { SystemDateTimeInput } from '@/services/DateTimeInput';
-import { mediaFolderOf } from '@/services/mediaFiles';
-import { pickDocument } from '@/services/pickFile';
-import { shareDownload } from '@/services/download';
-import { sharePdf } from '@/services/pdf';
-import { plainSecrets } from '@/dev/standIns/secrets';
 import { BrowserDateTimeInput } from '@/dev/standIns/BrowserDateTimeInput';
-import { storedMediaFolderOf } from '@/dev/standIns/mediaFiles';
-import { pickBrowserFile } from '@/dev/standIns/pickFile';
+import { browserCalling, expoGoCalling } from '@/dev/standIns/calling';
 import { saveInBrowser } from '@/dev/standIns/download';
+import { storedMediaFolderOf } from '@/dev/standIns/mediaFiles';
 import { openForPrinting } from '@/dev/standIns/pdf';
+import { pickBrowserFile } from '@/dev/standIns/pickFile';
 import { createTickingPush } from '@/dev/standIns/push';
 import { startSilentRecording } from '@/dev/standIns/recorder';
-import { browserCalling } from '@/dev/standIns/calling';
-import { expoGoCalling } from '@/dev/standIns/calling';
+import { plainSecrets } from '@/dev/standIns/secrets';
+import { SystemDateTimeInput } from '@/services/DateTimeInput';
+import { shareDownload } from '@/services/download';
+import { mediaFolderOf } from '@/services/mediaFiles';
+import { sharePdf } from '@/services/pdf';
+import { pickDocument } from '@/services/pickFile';
+import { secureStore } from '@/services/secrets';
+import type { Services } from '@/services/services';
 
 type NativeParts = Omit<
   Services,

@@ -1,13 +1,13 @@
 import cors from '@fastify/cors';
+import { devAi } from '@/dev/ai';
 import { databaseUrl, openDevDatabase } from '@/dev/database';
 import { devIdentity } from '@/dev/identity';
 import { startIdentityProvider } from '@/dev/identityProvider';
 import { seedOnce } from '@/dev/seed';
+import { serverStandIns } from '@/dev/serverStandIns';
 import { buildServer } from '@/server/app';
 import { JOBS } from '@/server/features';
 import { startJobs } from '@/server/jobs/worker';
-import { devAi } from '@/dev/ai';
-import { serverStandIns } from '@/dev/serverStandIns';
 
 export const LOOPBACK = '127.0.0.1';
 

@@ -1,21 +1,21 @@
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
-import Fastify, { type FastifyServerOptions, LogController } from 'fastify';
+import Fastify, { LogController, type FastifyServerOptions } from 'fastify';
 import {
   jsonSchemaTransform,
   serializerCompiler,
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
+import { MINUTE_MS } from '@/core/time';
+import { ROUTES, SOCKET_FEATURES } from '@/server/features';
 import type { Api } from '@/server/http/api';
 import { answerError } from '@/server/http/errors';
 import { guardRoutes } from '@/server/http/guard';
 import { notFound, Refusal } from '@/server/http/refusal';
-import { ROUTES, SOCKET_FEATURES } from '@/server/features';
 import { attachRealtime } from '@/server/realtime/attach';
 import type { ServerServices } from '@/server/services';
-import { MINUTE_MS } from '@/core/time';
 
 const BODY_LIMIT_BYTES = 256 * 1024;
 const SLOWEST_UPLOAD_MS = 10 * MINUTE_MS;

@@ -1,8 +1,8 @@
 import type { IdentityProvider } from '@/server/accounts/identity';
+import type { AiClient } from '@/server/ai/client';
+import type { PurchaseVerifier } from '@/server/billing/verifier';
 import type { Relay } from '@/server/calls/relay';
 import type { Db } from '@/server/database/connect';
-import type { PurchaseVerifier } from '@/server/billing/verifier';
-import type { AiClient } from '@/server/ai/client';
 
 /** What an entry point hands to the server. */
 export interface ServerServices {

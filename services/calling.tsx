@@ -1,7 +1,7 @@
 import type { ComponentType, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
-import { mediaDevices, type MediaStream, RTCPeerConnection, RTCView } from 'react-native-webrtc';
+import { mediaDevices, RTCPeerConnection, RTCView, type MediaStream } from 'react-native-webrtc';
 import type { CallMedia, Stream } from '@/core/calls/media';
 
 export interface VideoProps {

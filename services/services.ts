@@ -1,16 +1,16 @@
 import type { ComponentType } from 'react';
+import type { Billing } from '@/services/billing';
+import type { Calling } from '@/services/calling';
 import type { DateTimeInputProps } from '@/services/DateTimeInput';
+import type { ShareDownload } from '@/services/download';
+import type { HealthSource } from '@/services/health/healthSource';
+import type { MediaFolder } from '@/services/mediaFiles';
+import type { SharePdf } from '@/services/pdf';
+import type { PickFile } from '@/services/pickFile';
+import type { Push } from '@/services/push';
+import type { StartRecording } from '@/services/recorder';
 import type { Secrets } from '@/services/secrets';
 import type { ProviderSignIn } from '@/services/signIn';
-import type { Billing } from '@/services/billing';
-import type { ShareDownload } from '@/services/download';
-import type { Push } from '@/services/push';
-import type { HealthSource } from '@/services/health/healthSource';
-import type { Calling } from '@/services/calling';
-import type { StartRecording } from '@/services/recorder';
-import type { MediaFolder } from '@/services/mediaFiles';
-import type { PickFile } from '@/services/pickFile';
-import type { SharePdf } from '@/services/pdf';
 
 /** What an entry point hands to the app. */
 export interface Services {

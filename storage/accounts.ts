@@ -1,4 +1,4 @@
-import { type User, userSchema } from '@/core/accounts/user';
+import { userSchema, type User } from '@/core/accounts/user';
 import type { ShelfSpec } from '@/storage/accountStorage';
 
 export const PROFILE: ShelfSpec<User> = { name: 'profile', holds: 'copies', schema: userSchema };

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type Conversation, conversationSchema } from '@/core/chat/message';
+import { conversationSchema, type Conversation } from '@/core/chat/message';
 import type { ShelfSpec } from '@/storage/accountStorage';
 
 export const CONVERSATIONS: ShelfSpec<Conversation> = {

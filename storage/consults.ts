@@ -1,4 +1,4 @@
-import { type Consult, consultSchema } from '@/core/consults/consult';
+import { consultSchema, type Consult } from '@/core/consults/consult';
 import type { ShelfSpec } from '@/storage/accountStorage';
 
 export const CONSULTS: ShelfSpec<Consult> = {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type KindProgress, kindProgressSchema } from '@/core/devices/progress';
+import { kindProgressSchema, type KindProgress } from '@/core/devices/progress';
 import type { ShelfSpec } from '@/storage/accountStorage';
 
 const phoneLinkSchema = z.object({

@@ -1,4 +1,4 @@
-import { type Capture, captureSchema } from '@/core/drafts/capture';
+import { captureSchema, type Capture } from '@/core/drafts/capture';
 import type { ShelfSpec } from '@/storage/accountStorage';
 
 export const CAPTURES: ShelfSpec<Capture> = {

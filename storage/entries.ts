@@ -1,5 +1,5 @@
-import { type Entry, entrySchema } from '@/core/entries/entry';
-import { type Change, changeSchema } from '@/core/entries/outbox';
+import { entrySchema, type Entry } from '@/core/entries/entry';
+import { changeSchema, type Change } from '@/core/entries/outbox';
 import type { ShelfSpec } from '@/storage/accountStorage';
 
 export const OUTBOX: ShelfSpec<Change> = { name: 'entries', holds: 'unsent', schema: changeSchema };

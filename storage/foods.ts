@@ -1,5 +1,5 @@
-import { type Entry, entrySchema } from '@/core/entries/entry';
-import { type KeptFood, keptFoodSchema, type NamedMeal, namedMealSchema } from '@/core/foods/food';
+import { entrySchema, type Entry } from '@/core/entries/entry';
+import { keptFoodSchema, namedMealSchema, type KeptFood, type NamedMeal } from '@/core/foods/food';
 import type { ShelfSpec } from '@/storage/accountStorage';
 
 export const FOODS: ShelfSpec<KeptFood> = {

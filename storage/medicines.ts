@@ -1,4 +1,4 @@
-import { type Medication, medicationSchema } from '@/core/medicines/medication';
+import { medicationSchema, type Medication } from '@/core/medicines/medication';
 import type { ShelfSpec } from '@/storage/accountStorage';
 
 export const MEDICATIONS: ShelfSpec<Medication> = {

@@ -75,8 +75,9 @@ export function createShelf<Item extends Identified>(
         const unwanted = new Set(items.keys());
         for (const item of wanted) {
           unwanted.delete(item.id);
-          if (JSON.stringify(items.get(item.id)) !== JSON.stringify(item))
+          if (JSON.stringify(items.get(item.id)) !== JSON.stringify(item)) {
             await write(item.id, item);
+          }
         }
         for (const id of unwanted) await write(id, null);
       }),

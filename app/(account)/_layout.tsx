@@ -1,10 +1,10 @@
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { AccountProvider } from '@/api/account';
+import { DeviceSyncing } from '@/components/devices/DeviceSyncing';
 import { BackgroundWork } from '@/components/navigation/BackgroundWork';
 import { ThemedStack } from '@/components/navigation/ThemedStack';
 import { useSession } from '@/context/session';
-import { DeviceSyncing } from '@/components/devices/DeviceSyncing';
 
 const TASK_ROUTE = /^(log|alert|paywall)|\/(new|edit)$/;
 

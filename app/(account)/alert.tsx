@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { type AlertParams, GlucoseAlert } from '@/components/alerts/GlucoseAlert';
+import { GlucoseAlert, type AlertParams } from '@/components/alerts/GlucoseAlert';
 
 export default function AlertRoute(): ReactNode {
   return <GlucoseAlert {...useLocalSearchParams<AlertParams>()} />;

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
+import { HealthPermissionStep } from '@/components/devices/HealthPermissionStep';
 import { PROFILE_STEP_COUNT, ProfileSteps } from '@/components/onboarding/ProfileSteps';
 import { StepCount } from '@/components/onboarding/StepScreen';
-import { HealthPermissionStep } from '@/components/devices/HealthPermissionStep';
 import { ReminderStep } from '@/components/reminders/ReminderStep';
 
 const PERMISSION_STEPS = [HealthPermissionStep, ReminderStep];

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { usePeopleSearch } from '@/api/people';
 import { PremiumTag } from '@/components/billing/PremiumTag';
 import { Avatar } from '@/components/ui/Avatar';

@@ -4,7 +4,7 @@ import type { ChatLine } from '@/components/chat/Bubble';
 import { AskFirst } from '@/components/ui/AskFirst';
 import { IconButton } from '@/components/ui/Button';
 import type { Exchange } from '@/core/aiCoach/exchange';
-import { type Nudge, titleOfNudge } from '@/core/aiCoach/nudge';
+import { titleOfNudge, type Nudge } from '@/core/aiCoach/nudge';
 
 type TimedLine = ChatLine & { at: string };
 

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useAllowance } from '@/api/aiCoach';
 import { useMe, useUpdateProfile } from '@/api/me';
 import { AiTerms } from '@/components/drafts/AiTerms';

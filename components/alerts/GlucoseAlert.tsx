@@ -1,8 +1,8 @@
-import { type Href, Redirect } from 'expo-router';
+import { Redirect, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useKindProgress } from '@/api/devices';
-import { useMe } from '@/api/me';
 import { useUnsentChanges } from '@/api/entries';
+import { useMe } from '@/api/me';
 import { AdviceSteps } from '@/components/alerts/AdviceSteps';
 import { SensorAlarmsNotice } from '@/components/alerts/SensorAlarmsNotice';
 import { goBack } from '@/components/navigation/goBack';

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useRecentEpisodes } from '@/api/devices';
 import { useMe } from '@/api/me';
 import { Button } from '@/components/ui/Button';

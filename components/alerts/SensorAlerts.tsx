@@ -5,7 +5,7 @@ import { useSensorAlert } from '@/api/devices';
 import { useShelf } from '@/api/kept';
 import { useMe } from '@/api/me';
 import { alertHref } from '@/components/alerts/GlucoseAlert';
-import { type DraftOf, entriesOfType } from '@/core/entries/entry';
+import { entriesOfType, type DraftOf } from '@/core/entries/entry';
 import { withUnsentChanges } from '@/core/entries/outbox';
 import { OUTBOX, TODAYS_ENTRIES } from '@/storage/entries';
 

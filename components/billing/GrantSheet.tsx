@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useGrantPremium } from '@/api/billing';
 import { useMe } from '@/api/me';
 import { Button } from '@/components/ui/Button';

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import { type ReactNode, useRef, useState } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import {
-  type CheckoutRequest,
-  type CheckoutResult,
   useCheckout,
   useStorePlans,
+  type CheckoutRequest,
+  type CheckoutResult,
 } from '@/api/billing';
 import { useMe } from '@/api/me';
 import { Benefits } from '@/components/billing/Benefits';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { OpenCall } from '@/api/calls';
 import { goBack } from '@/components/navigation/goBack';
-import { type Action, Button } from '@/components/ui/Button';
+import { Button, type Action } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/layout';
 import { Tappable } from '@/components/ui/Tappable';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type OpenCall, useCall } from '@/api/calls';
+import { useCall, type OpenCall } from '@/api/calls';
 import { CallControls } from '@/components/calls/CallControls';
 import { CallOver } from '@/components/calls/CallOver';
 import { Stage } from '@/components/calls/Stage';
@@ -8,15 +8,17 @@ import { isBroadcaster, isViewer, type Room } from '@/core/calls/room';
 
 function subtitleOf(room: Room, { peers }: OpenCall): string {
   if (isViewer(room)) return 'Nobody can see or hear you';
-  if (isBroadcaster(room))
+  if (isBroadcaster(room)) {
     return `Live · ${peers.filter((peer) => peer.isConnected).length} watching`;
+  }
   return 'Video consult';
 }
 
 export function CallScreen({ room }: { room: Room }): ReactNode {
   const call = useCall(room);
-  if (call.phase === 'over')
+  if (call.phase === 'over') {
     return <CallOver title={room.title} error={call.error} onRejoin={call.rejoin} />;
+  }
   return (
     <Screen
       title={room.title}

@@ -18,8 +18,9 @@ interface StageProps {
 
 function describeWait({ room, call }: StageProps): string {
   if (call.peers.length > 0) return 'Connecting…';
-  if (room.kind === 'session')
+  if (room.kind === 'session') {
     return call.hadCompany ? 'The host has left' : 'Waiting for the host';
+  }
   return call.hadCompany ? `${room.title} has left` : `Waiting for ${room.title}`;
 }
 

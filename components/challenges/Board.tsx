@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLeaderboard } from '@/api/challenges';
 import { BoardLine } from '@/components/challenges/BoardLine';
@@ -15,7 +15,7 @@ import { Text } from '@/components/ui/Text';
 import { sizes, space } from '@/constants/theme';
 import type { Challenge } from '@/core/challenges/challenge';
 import { formatAmount } from '@/core/challenges/describe';
-import { type BoardRow, type Leaderboard, PODIUM_PLACES } from '@/core/challenges/leaderboard';
+import { PODIUM_PLACES, type BoardRow, type Leaderboard } from '@/core/challenges/leaderboard';
 
 const ROWS_FOR_ONLOOKERS = 3;
 

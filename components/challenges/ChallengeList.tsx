@@ -9,7 +9,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Loaded } from '@/components/ui/Loaded';
 import { Section } from '@/components/ui/Section';
 import type { Challenge } from '@/core/challenges/challenge';
-import { type ChallengeGroup, groupOf, isInReach } from '@/core/challenges/groups';
+import { groupOf, isInReach, type ChallengeGroup } from '@/core/challenges/groups';
 import { isWithin } from '@/core/challenges/place';
 
 const GROUP_TITLES: Record<ChallengeGroup, string> = {

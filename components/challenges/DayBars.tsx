@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KIND_LOOKS } from '@/components/challenges/looks';
 import { IconButton } from '@/components/ui/Button';

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useBoardRows, useChallenge, useLeaderboard } from '@/api/challenges';
 import { Gap } from '@/components/challenges/Board';
 import { BoardLine } from '@/components/challenges/BoardLine';

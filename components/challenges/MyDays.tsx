@@ -7,7 +7,7 @@ import { Loaded } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
 import { Tag } from '@/components/ui/Tag';
 import type { Challenge } from '@/core/challenges/challenge';
-import { type Progress, streakOf } from '@/core/challenges/progress';
+import { streakOf, type Progress } from '@/core/challenges/progress';
 import { hasEnded } from '@/core/challenges/schedule';
 import { formatDay } from '@/core/wording';
 

@@ -11,7 +11,7 @@ import { BAR_TEXT_SCALE, radii, sizes, space } from '@/constants/theme';
 import { useTheme } from '@/context/appearance';
 import { medalFor } from '@/core/challenges/badges';
 import { formatRank } from '@/core/challenges/describe';
-import { type BoardRow, PODIUM_PLACES } from '@/core/challenges/leaderboard';
+import { PODIUM_PLACES, type BoardRow } from '@/core/challenges/leaderboard';
 import { formatCount } from '@/core/wording';
 
 interface StepProps {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { type Challenge, challengeRulesSchema } from '@/core/challenges/challenge';
-import { placeSchema, type Position, readPosition } from '@/core/challenges/place';
+import { challengeRulesSchema, type Challenge } from '@/core/challenges/challenge';
+import { placeSchema, readPosition, type Position } from '@/core/challenges/place';
 import { typedCount, typedDecimal } from '@/core/numbers';
 import { daysBetween, shiftDay } from '@/core/time';
 import { formatCount } from '@/core/wording';

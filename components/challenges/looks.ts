@@ -1,4 +1,4 @@
-import { type Look, LOOKS } from '@/components/entries/looks';
+import { LOOKS, type Look } from '@/components/entries/looks';
 import type { Award } from '@/core/challenges/badges';
 import type { ChallengeKind } from '@/core/challenges/challenge';
 

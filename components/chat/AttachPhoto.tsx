@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { WholePhoto } from '@/components/chat/ChatPhoto';
 import { choosePhoto } from '@/components/photos/choosePhoto';
 import { Button, IconButton } from '@/components/ui/Button';

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { usePhoto } from '@/api/photos';
 import { Photo } from '@/components/photos/Photo';

@@ -1,4 +1,4 @@
-import { type ComponentProps, type ReactNode, useEffect, useRef } from 'react';
+import { useEffect, useRef, type ComponentProps, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { disableMaintenanceNotice, GiftedChat, type IMessage } from 'react-native-gifted-chat';
 import { useMe } from '@/api/me';

@@ -15,7 +15,7 @@ import { Notice, OfflineNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useErrorToast } from '@/components/ui/useErrorToast';
-import { type Conversation, MAX_MESSAGE_LENGTH, type Message } from '@/core/chat/message';
+import { MAX_MESSAGE_LENGTH, type Conversation, type Message } from '@/core/chat/message';
 import { photoUrlOf } from '@/core/photos/photo';
 import type { RefusalReply } from '@/core/realtime/acknowledgement';
 import type { UnsentMessage } from '@/storage/chat';

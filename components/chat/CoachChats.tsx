@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useConversations } from '@/api/chat';
 import { ConversationRow } from '@/components/chat/ConversationRow';
 import { Button } from '@/components/ui/Button';

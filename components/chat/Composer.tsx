@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { TextInput, useWindowDimensions, View } from 'react-native';
 import { DiscardGuard } from '@/components/forms/DiscardGuard';
 import { Icon } from '@/components/ui/Icon';

@@ -7,7 +7,7 @@ import { FormScreen } from '@/components/forms/FormScreen';
 import { goBack } from '@/components/navigation/goBack';
 import { Card } from '@/components/ui/Card';
 import { useShowToast } from '@/context/toasts';
-import { type Circle, circleDetailsSchema } from '@/core/circles/circle';
+import { circleDetailsSchema, type Circle } from '@/core/circles/circle';
 
 export function CircleEditor({ circle }: { circle?: Circle }): ReactNode {
   const save = useSaveCircle(circle?.id);

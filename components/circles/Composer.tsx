@@ -1,16 +1,16 @@
 import { randomUUID } from 'expo-crypto';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useAcceptTerms, useCommunityProfile } from '@/api/community';
 import { refusalOf } from '@/api/http';
 import type { Write } from '@/api/requests';
-import { LoadedScreen } from '@/components/ui/LoadedScreen';
 import { Terms } from '@/components/community/Terms';
 import { TextTask } from '@/components/community/TextTask';
 import { Button } from '@/components/ui/Button';
+import { LoadedScreen } from '@/components/ui/LoadedScreen';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { type NewPost, newPostSchema } from '@/core/circles/post';
+import { newPostSchema, type NewPost } from '@/core/circles/post';
 
 function AcceptTerms(): ReactNode {
   const accept = useAcceptTerms();

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useBlockAuthor, useDeletePost } from '@/api/circles';
 import { ReportRows } from '@/components/moderation/ReportRows';
 import { IconButton } from '@/components/ui/Button';

@@ -8,10 +8,10 @@ import { goBack } from '@/components/navigation/goBack';
 import { Notice } from '@/components/ui/Notice';
 import { useShowToast } from '@/context/toasts';
 import {
-  type Application,
   applicationSchema,
-  type Approval,
   SPECIALTY_LABELS,
+  type Application,
+  type Approval,
 } from '@/core/coaches/coach';
 
 const STANDINGS: Record<Approval | 'none', string> = {

@@ -1,7 +1,9 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useCoachedMembers } from '@/api/coaches';
 import { useMe } from '@/api/me';
+import { CoachChats } from '@/components/chat/CoachChats';
 import { MemberRow } from '@/components/coaches/MemberRow';
+import { CoachCalendar } from '@/components/consults/CoachCalendar';
 import { TabScreen } from '@/components/navigation/TabScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Input } from '@/components/ui/Input';
@@ -10,8 +12,6 @@ import { OfflineNotice } from '@/components/ui/Notice';
 import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';
 import { useNow } from '@/context/clock';
-import { CoachChats } from '@/components/chat/CoachChats';
-import { CoachCalendar } from '@/components/consults/CoachCalendar';
 
 const VIEWS = { members: 'Members', chats: 'Chats', calendar: 'Calendar' };
 const SEARCH_FROM_MEMBERS = 10;

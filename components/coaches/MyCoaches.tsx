@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useConversations } from '@/api/chat';
 import { useMyCoaches } from '@/api/coaches';
 import { useMe } from '@/api/me';
-import { useConversations } from '@/api/chat';
 import { ConversationRow } from '@/components/chat/ConversationRow';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
@@ -11,7 +11,7 @@ import { Section } from '@/components/ui/Section';
 import { titleOf } from '@/core/coaches/coach';
 
 function NoCoachRow(): ReactNode {
-  if (useMe().sharesLogs)
+  if (useMe().sharesLogs) {
     return (
       <ListRow
         icon="hourglass-outline"
@@ -20,6 +20,7 @@ function NoCoachRow(): ReactNode {
         detail="Today will tell you when one is assigned."
       />
     );
+  }
   return (
     <ListRow
       icon="person-add-outline"

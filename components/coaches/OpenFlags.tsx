@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useMarkFlagsSeen } from '@/api/coaches';
 import { RangeTag } from '@/components/entries/RangeTag';
 import { Button, IconButton } from '@/components/ui/Button';

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useDecideApplication } from '@/api/coaches';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button, IconButton } from '@/components/ui/Button';
@@ -9,7 +9,7 @@ import { ErrorNotice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { ConfirmSheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { type RosterCoach, titleOf } from '@/core/coaches/coach';
+import { titleOf, type RosterCoach } from '@/core/coaches/coach';
 import { plural } from '@/core/wording';
 
 function Applicant({ coach }: { coach: RosterCoach }): ReactNode {

@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useOpenings } from '@/api/consults';
 import { useMe } from '@/api/me';
 import { WithCalls } from '@/components/calls/WithCalls';
 import { BookingSheet } from '@/components/consults/BookingSheet';
-import { type ChosenSlot, SlotPicker } from '@/components/consults/SlotPicker';
+import { SlotPicker, type ChosenSlot } from '@/components/consults/SlotPicker';
 import { Loaded } from '@/components/ui/Loaded';
 import { Notice, OfflineNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
-import { type Specialty, SPECIALTY_LABELS } from '@/core/coaches/coach';
+import { SPECIALTY_LABELS, type Specialty } from '@/core/coaches/coach';
 
 const openPaywall = (): void => router.push('/paywall');
 

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useBookConsult } from '@/api/consults';
 import { useMe } from '@/api/me';
 import { usePushPermission, useRequestPush } from '@/api/reminders';

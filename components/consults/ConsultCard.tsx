@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useCancelConsult } from '@/api/consults';
 import { useMe } from '@/api/me';
 import { Avatar } from '@/components/ui/Avatar';
@@ -15,10 +15,10 @@ import { SPECIALTY_LABELS } from '@/core/coaches/coach';
 import {
   cancellingFreesSlot,
   canJoin,
-  type Consult,
   consultState,
   FREE_SLOT_HOURS,
   otherName,
+  type Consult,
 } from '@/core/consults/consult';
 import { describeMoment, formatDuration } from '@/core/wording';
 

@@ -7,11 +7,11 @@ import { useNow } from '@/context/clock';
 import { JOIN_EARLY_MINUTES } from '@/core/calls/room';
 import {
   canJoin,
-  type Consult,
   isActive,
   otherName,
   REMIND_MINUTES,
   sideOf,
+  type Consult,
 } from '@/core/consults/consult';
 import { DAY_MS, MINUTE_MS, msBetween } from '@/core/time';
 import { describeMoment } from '@/core/wording';
@@ -23,7 +23,7 @@ function ConsultNotice({ consult, now }: { consult: Consult; now: Date }): React
   const name = otherName(consult, id);
   const when = describeMoment(start, now, timezone);
 
-  if (cancelledBy && cancelledBy !== sideOf(consult, id) && lead > 0 && lead < DAY_MS)
+  if (cancelledBy && cancelledBy !== sideOf(consult, id) && lead > 0 && lead < DAY_MS) {
     return (
       <Notice
         tone="warning"
@@ -32,6 +32,7 @@ function ConsultNotice({ consult, now }: { consult: Consult; now: Date }): React
         text={`${when}, with ${name}.`}
       />
     );
+  }
   if (!isActive(consult, now) || lead > REMIND_MINUTES * MINUTE_MS) return null;
 
   const isOpen = canJoin(consult, now);

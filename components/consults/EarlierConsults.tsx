@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ConsultCard } from '@/components/consults/ConsultCard';
 import { Section } from '@/components/ui/Section';
-import { type Consult, isActive } from '@/core/consults/consult';
+import { isActive, type Consult } from '@/core/consults/consult';
 import { soonestFirst } from '@/core/consults/hours';
 
 export function EarlierConsults({ consults, now }: { consults: Consult[]; now: Date }): ReactNode {

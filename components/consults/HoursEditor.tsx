@@ -14,7 +14,7 @@ import { sizes, space } from '@/constants/theme';
 import { themedStyles } from '@/context/appearance';
 import { useShowToast } from '@/context/toasts';
 import { CONSULT_MINUTES } from '@/core/consults/consult';
-import { MAX_RANGES, WEEKDAYS, type WeeklyHours, weeklyHoursSchema } from '@/core/consults/hours';
+import { MAX_RANGES, WEEKDAYS, weeklyHoursSchema, type WeeklyHours } from '@/core/consults/hours';
 import { describeZone } from '@/core/wording';
 
 const MORNING = { from: '09:00', to: '12:00' };

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMe } from '@/api/me';
 import { Avatar } from '@/components/ui/Avatar';
@@ -79,7 +79,7 @@ export function SlotPicker({
     () => openings.slots.map((slot) => ({ ...slot, day: localDay(slot.start, timezone) })),
     [openings, timezone],
   );
-  if (slots.length === 0)
+  if (slots.length === 0) {
     return (
       <EmptyState
         icon="calendar-outline"
@@ -87,6 +87,7 @@ export function SlotPicker({
         text={`Nothing is open in the next ${BOOKABLE_DAYS} days. Try another kind of coach, or look again tomorrow.`}
       />
     );
+  }
 
   const days = [...new Set(slots.map(({ day }) => day))];
   const shownDay = days.find((day) => day === pickedDay) ?? days[0];

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { useServices } from '@/context/services';
 import { useShowToast } from '@/context/toasts';
-import { type HealthPlatform, PLATFORM_NAMES } from '@/core/devices/link';
+import { PLATFORM_NAMES, type HealthPlatform } from '@/core/devices/link';
 import type { AccessProblem } from '@/core/devices/progress';
 
 const WHERE_TO_GRANT: Record<HealthPlatform, string> = {

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useKindProgress } from '@/api/devices';
 import { useMe } from '@/api/me';
-import { type Look, LOOKS } from '@/components/entries/looks';
+import { LOOKS, type Look } from '@/components/entries/looks';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { useNow } from '@/context/clock';
 import type { KindProgress } from '@/core/devices/progress';
-import { type HealthKind, KIND_LABELS } from '@/core/devices/records';
+import { KIND_LABELS, type HealthKind } from '@/core/devices/records';
 import { localDay } from '@/core/time';
 import { describeDay, describeMoment, formatCount, plural } from '@/core/wording';
 
@@ -26,8 +26,9 @@ function detailOf({ id, state, newestAt }: KindProgress, now: Date, zone: string
   if (state === 'refused') return 'Not shared with Evenkeel';
   if (state === 'failed') return 'The next sync will try again';
   if (!newestAt) return state === 'behind' ? 'Waiting to sync' : 'Nothing found';
-  if (id === 'steps')
+  if (id === 'steps') {
     return `Latest: ${describeDay(localDay(newestAt, zone), localDay(now, zone))}`;
+  }
   return `Latest: ${describeMoment(newestAt, now, zone)}`;
 }
 

@@ -1,5 +1,5 @@
 import { Redirect } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useCaptures } from '@/api/drafts';
 import { ConfirmDraft } from '@/components/drafts/ConfirmDraft';
 import { ManualFallback } from '@/components/drafts/ManualFallback';

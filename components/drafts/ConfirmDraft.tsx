@@ -8,7 +8,7 @@ import { EntryForm } from '@/components/entries/EntryForm';
 import { useLogEntry } from '@/components/entries/useLogEntry';
 import { goBack } from '@/components/navigation/goBack';
 import { Notice } from '@/components/ui/Notice';
-import { type Capture, hasMoreDrafts } from '@/core/drafts/capture';
+import { hasMoreDrafts, type Capture } from '@/core/drafts/capture';
 import type { Draft } from '@/core/entries/entry';
 
 interface ConfirmDraftProps {

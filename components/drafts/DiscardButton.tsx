@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useCaptureWrites } from '@/api/drafts';
 import { goBack } from '@/components/navigation/goBack';
 import { IconButton } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/Sheet';
-import { type Capture, hasMoreDrafts } from '@/core/drafts/capture';
+import { hasMoreDrafts, type Capture } from '@/core/drafts/capture';
 
 export function DiscardButton({ capture }: { capture: Capture }): ReactNode {
   const { discard } = useCaptureWrites();

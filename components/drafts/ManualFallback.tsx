@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useCaptureWrites } from '@/api/drafts';
 import { useMe } from '@/api/me';
 import { DiscardButton } from '@/components/drafts/DiscardButton';

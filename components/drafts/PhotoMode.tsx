@@ -1,6 +1,6 @@
 import { focusManager, useMutation } from '@tanstack/react-query';
 import { CameraView, useCameraPermissions } from 'expo-camera';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ModeProps } from '@/components/drafts/modes';
 import { RefusedPermission } from '@/components/drafts/RefusedPermission';

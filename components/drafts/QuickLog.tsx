@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
-import { type NewCapture, useCaptureWrites } from '@/api/drafts';
+import { useState, type ReactNode } from 'react';
+import { useCaptureWrites, type NewCapture } from '@/api/drafts';
 import { CaptureFlow } from '@/components/drafts/CaptureFlow';
 import { PhotoMode } from '@/components/drafts/PhotoMode';
 import { TextMode } from '@/components/drafts/TextMode';

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useMe } from '@/api/me';
 import type { ModeProps } from '@/components/drafts/modes';
 import { lookOf } from '@/components/entries/looks';

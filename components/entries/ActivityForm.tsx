@@ -2,10 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import {
-  type EntryFormProps,
   entryFormSchema,
   EntryFormScreen,
   useEntryDefaults,
+  type EntryFormProps,
 } from '@/components/entries/EntryFormScreen';
 import { ChoiceField, TextField } from '@/components/forms/fields';
 import { ACTIVITY_LABELS } from '@/core/entries/describe';

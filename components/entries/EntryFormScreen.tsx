@@ -6,7 +6,7 @@ import { InstantField, TextField } from '@/components/forms/fields';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { Photo } from '@/components/photos/Photo';
 import { useServices } from '@/context/services';
-import { type Draft, FUTURE_TIME_MESSAGE, isInFuture, noteSchema } from '@/core/entries/entry';
+import { FUTURE_TIME_MESSAGE, isInFuture, noteSchema, type Draft } from '@/core/entries/entry';
 import { instantSchema } from '@/core/time';
 
 type DraftStart = Pick<Draft, 'takenAt' | 'note' | 'photoUrl'>;
@@ -52,9 +52,9 @@ export function useSaveDraft<Typed extends FieldValues, Valid>({
   const { now } = useServices();
   return async (values) => {
     const edited = { photoUrl: (draft ?? start)?.photoUrl, ...toDraft(values) };
-    if (isInFuture(edited, now()))
+    if (isInFuture(edited, now())) {
       form.setError(timeField ?? ('takenAt' as Path<Typed>), { message: FUTURE_TIME_MESSAGE });
-    else await onSave(edited);
+    } else await onSave(edited);
   };
 }
 

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useMe } from '@/api/me';
 import {
-  type EntryFormProps,
   entryFormSchema,
   EntryFormScreen,
   useEntryDefaults,
+  type EntryFormProps,
 } from '@/components/entries/EntryFormScreen';
 import { ChoiceField, TextField } from '@/components/forms/fields';
 import { CONTEXT_LABELS } from '@/core/entries/describe';

@@ -1,13 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactNode, useRef } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useFieldArray, useForm, useFormState } from 'react-hook-form';
 import { z } from 'zod';
 import {
-  type EntryFormProps,
   entryFormSchema,
   EntryFormScreen,
   useEntryDefaults,
   useSaveDraft,
+  type EntryFormProps,
 } from '@/components/entries/EntryFormScreen';
 import { FoodPicker } from '@/components/foods/FoodPicker';
 import { PlateItem } from '@/components/foods/PlateItem';
@@ -15,7 +15,7 @@ import { PlateTotal } from '@/components/foods/PlateTotal';
 import { toTypedItem, typedItemSchema } from '@/components/foods/typedItem';
 import { useErrorToast } from '@/components/ui/useErrorToast';
 import type { Draft } from '@/core/entries/entry';
-import { type MealItem, mealValueSchema } from '@/core/entries/values';
+import { mealValueSchema, type MealItem } from '@/core/entries/values';
 
 const schema = entryFormSchema.extend({
   items: z

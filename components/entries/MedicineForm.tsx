@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useMedications } from '@/api/medicines';
 import {
-  type EntryFormProps,
   entryFormSchema,
   EntryFormScreen,
   useEntryDefaults,
+  type EntryFormProps,
 } from '@/components/entries/EntryFormScreen';
 import { LOOKS } from '@/components/entries/looks';
 import { ChoiceField, TextField } from '@/components/forms/fields';
@@ -88,8 +88,9 @@ export function MedicineForm(props: EntryFormProps): ReactNode {
   const choices: DoseFormProps['choices'] =
     medications.data?.filter(({ id, active }) => active || id === chosenId) ?? [];
   // An old entry can be of a medicine that has since been removed.
-  if (chosenId && !choices.some(({ id }) => id === chosenId))
+  if (chosenId && !choices.some(({ id }) => id === chosenId)) {
     choices.push({ id: chosenId, name: before.value.name ?? 'Medicine', dose: before.value.dose });
+  }
   if (choices.length > 0) return <DoseForm {...props} before={before} choices={choices} />;
 
   return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Look } from '@/components/entries/looks';
 import { Tag } from '@/components/ui/Tag';
-import { type GlucoseRange, RANGE_LABELS, rangeOf } from '@/core/glucose/ranges';
+import { RANGE_LABELS, rangeOf, type GlucoseRange } from '@/core/glucose/ranges';
 
 const RANGE_LOOKS: Record<GlucoseRange, Look> = {
   veryLow: { icon: 'warning', tone: 'danger' },

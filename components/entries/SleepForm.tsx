@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useMe } from '@/api/me';
 import {
-  type EntryFormProps,
   entryFormSchema,
   EntryFormScreen,
   useEntryDefaults,
+  type EntryFormProps,
 } from '@/components/entries/EntryFormScreen';
 import { InstantField } from '@/components/forms/fields';
 import { Card } from '@/components/ui/Card';

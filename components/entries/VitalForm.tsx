@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import {
-  type EntryFormProps,
   entryFormSchema,
   EntryFormScreen,
   useEntryDefaults,
+  type EntryFormProps,
 } from '@/components/entries/EntryFormScreen';
 import { ChoiceField, TextField } from '@/components/forms/fields';
 import { Row } from '@/components/ui/layout';

@@ -1,7 +1,7 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { router } from 'expo-router';
-import { useMe } from '@/api/me';
 import { useEntryWrites } from '@/api/entries';
+import { useMe } from '@/api/me';
 import { alertHref } from '@/components/alerts/GlucoseAlert';
 import { goBack } from '@/components/navigation/goBack';
 import { useErrorToast } from '@/components/ui/useErrorToast';

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useKeptFoods, useNamedMeals, useRemoveMeal, useSaveMeal } from '@/api/foods';
 import { LOOKS } from '@/components/entries/looks';
 import { FoodList } from '@/components/foods/FoodList';
@@ -11,7 +11,7 @@ import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { useErrorToast } from '@/components/ui/useErrorToast';
 import { useShowToast } from '@/context/toasts';
-import { describeItems, type KeptFood, type NamedMeal, nameItems } from '@/core/foods/food';
+import { describeItems, nameItems, type KeptFood, type NamedMeal } from '@/core/foods/food';
 
 function useRemoveWithUndo(): (meal: NamedMeal) => void {
   const removal = useRemoveMeal();

@@ -5,7 +5,7 @@ import { ChoiceRow } from '@/components/foods/ChoiceRow';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { useErrorToast } from '@/components/ui/useErrorToast';
-import { describeItems, type Food, foodKey, type KeptFood } from '@/core/foods/food';
+import { describeItems, foodKey, type Food, type KeptFood } from '@/core/foods/food';
 import { formatCount } from '@/core/wording';
 
 function describePortion(food: Food): string {

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useKeptFoods, useNamedMeals, useRecentMeals } from '@/api/foods';
 import { LOOKS } from '@/components/entries/looks';
@@ -11,7 +11,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Input } from '@/components/ui/Input';
 import { Text } from '@/components/ui/Text';
 import type { MealItem } from '@/core/entries/values';
-import { type Food, foodKey } from '@/core/foods/food';
+import { foodKey, type Food } from '@/core/foods/food';
 import { recentFoods } from '@/core/foods/recent';
 import { createFoodSearch } from '@/core/foods/search';
 

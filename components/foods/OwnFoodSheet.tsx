@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useSaveFood } from '@/api/foods';
 import { toTypedItem, typedItemSchema } from '@/components/foods/typedItem';
@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/layout';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
-import { type Food, foodSchema, type KeptFood } from '@/core/foods/food';
+import { foodSchema, type Food, type KeptFood } from '@/core/foods/food';
 
 const schema = typedItemSchema.extend({ portion: foodSchema.shape.portion });
 

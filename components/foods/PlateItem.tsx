@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { itemSoFar, toTypedItem, type TypedItem } from '@/components/foods/typedItem';
 import { IconButton } from '@/components/ui/Button';
@@ -46,8 +46,9 @@ export function PlateItem({ index, portion, onRemove }: PlateItemProps): ReactNo
     const amount = readDecimal(text) ?? 0;
     set(figure, text);
     if (figure !== 'grams') setOnePortion({ ...onePortion, [figure]: amount / factor });
-    else if (amount > 0 && onePortion.grams > 0)
+    else if (amount > 0 && onePortion.grams > 0) {
       scale(amount / onePortion.grams, ['carbsG', 'kcal']);
+    }
   }
 
   const input = (figure: Figure, label: string, unit?: string): ReactNode => (

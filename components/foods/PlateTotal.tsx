@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useSaveMeal } from '@/api/foods';
 import { itemSoFar, type TypedItem } from '@/components/foods/typedItem';

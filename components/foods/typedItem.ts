@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type MealItem, mealItemSchema } from '@/core/entries/values';
+import { mealItemSchema, type MealItem } from '@/core/entries/values';
 import { readDecimal, typedDecimal, zeroWhenEmpty } from '@/core/numbers';
 
 const rules = mealItemSchema.shape;

@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
-import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
-import { type ReactNode, useState } from 'react';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useState, type ReactNode } from 'react';
 import { ConfirmSheet } from '@/components/ui/Sheet';
 
 /** Asks before typed text is lost, whether by the close button, a swipe or Android's back. */

@@ -1,5 +1,5 @@
-import { type ReactNode, useRef, useState } from 'react';
-import { type FieldValues, FormProvider, type UseFormReturn, useFormState } from 'react-hook-form';
+import { useRef, useState, type ReactNode } from 'react';
+import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { DiscardGuard } from '@/components/forms/DiscardGuard';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/Notice';

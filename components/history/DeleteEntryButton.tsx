@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useEntryWrites } from '@/api/entries';
 import { goBack } from '@/components/navigation/goBack';
 import { IconButton } from '@/components/ui/Button';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { useMe } from '@/api/me';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useHistory, useUnsentChanges } from '@/api/entries';
+import { useMe } from '@/api/me';
 import { EntryRow } from '@/components/history/EntryRow';
 import { NightRow, SensorDayRow } from '@/components/history/foldedRows';
 import { Chips } from '@/components/ui/Chips';
@@ -14,7 +14,7 @@ import { useLocalDay } from '@/context/clock';
 import type { Person } from '@/core/accounts/user';
 import { TYPE_LABELS } from '@/core/entries/describe';
 import type { EntryType } from '@/core/entries/entry';
-import { type HistoryRow, historyRows } from '@/core/entries/history';
+import { historyRows, type HistoryRow } from '@/core/entries/history';
 import { localDay } from '@/core/time';
 import { describeDay } from '@/core/wording';
 

@@ -1,4 +1,4 @@
-import { type Href, router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useSensorReadings, useUnsentChanges } from '@/api/entries';

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { LOOKS } from '@/components/entries/looks';
 import { sensorReadingsHref } from '@/components/history/SensorReadings';
 import { Card } from '@/components/ui/Card';

@@ -16,9 +16,9 @@ import { Text } from '@/components/ui/Text';
 import { useServices } from '@/context/services';
 import {
   DATE_ORDER_NEEDED,
+  MAX_FILE_BYTES,
   type DateOrder,
   type ImportReport,
-  MAX_FILE_BYTES,
 } from '@/core/devices/imports';
 import { plural } from '@/core/wording';
 

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useCancelSession } from '@/api/liveSessions';
 import { useMe } from '@/api/me';
 import { Button } from '@/components/ui/Button';

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useEntryWrites } from '@/api/entries';
 import { Button } from '@/components/ui/Button';
 import { Icon, IconBadge, type IconName } from '@/components/ui/Icon';

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactNode, useMemo } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useMe } from '@/api/me';
 import { useMedicineLog } from '@/api/medicines';
 import { DoseRow } from '@/components/medicines/DoseRow';

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm, useFormContext, useWatch } from 'react-hook-form';
 import { useRemoveMedication, useSaveMedication } from '@/api/medicines';
 import {
@@ -20,10 +20,10 @@ import { useShowToast } from '@/context/toasts';
 import {
   FREQUENCY_LABELS,
   MAX_DOSES_A_DAY,
-  type Medication,
-  type MedicationFields,
   medicationFieldsSchema,
   WEEKDAY_LABELS,
+  type Medication,
+  type MedicationFields,
 } from '@/core/medicines/medication';
 
 const NEW_MEDICATION: MedicationFields = {

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { type Reconsideration, useReconsider } from '@/api/moderation';
+import { useReconsider, type Reconsideration } from '@/api/moderation';
 import { TextTask } from '@/components/community/TextTask';
 import { Text } from '@/components/ui/Text';
 import { givenReasonSchema, optionalReasonSchema } from '@/core/moderation/decision';

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { type Reportable, useReport } from '@/api/moderation';
+import { useReport, type Reportable } from '@/api/moderation';
 import { CrisisSupport } from '@/components/community/CrisisSupport';
 import { ChoiceField, TextField } from '@/components/forms/fields';
 import { FormScreen } from '@/components/forms/FormScreen';

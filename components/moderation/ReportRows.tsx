@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useMe } from '@/api/me';
-import { type Reportable, useOpenCase } from '@/api/moderation';
+import { useOpenCase, type Reportable } from '@/api/moderation';
 import { ListRow } from '@/components/ui/ListRow';
 import { ErrorNotice } from '@/components/ui/Notice';
 

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Byline } from '@/components/circles/Byline';
 import { startSanction } from '@/components/moderation/SanctionTask';
 import { Button } from '@/components/ui/Button';

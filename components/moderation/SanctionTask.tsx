@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useSanction } from '@/api/moderation';
 import { TextTask } from '@/components/community/TextTask';
 import { Text } from '@/components/ui/Text';
-import { givenReasonSchema, type NewSanction, newSanctionSchema } from '@/core/moderation/decision';
+import { givenReasonSchema, newSanctionSchema, type NewSanction } from '@/core/moderation/decision';
 import { ACTION_LABELS } from '@/core/moderation/describe';
 import { formatDay } from '@/core/wording';
 

@@ -34,8 +34,9 @@ function Recourse({ id, isReversed, appeal }: Decision): ReactNode {
       />
     );
   }
-  if (appeal?.state === 'denied')
+  if (appeal?.state === 'denied') {
     return <Notice tone="neutral" title="Your appeal was denied" text={appeal.answer} />;
+  }
   if (appeal) return <Notice icon="time-outline" text="Your appeal is waiting for a moderator." />;
   return (
     <Button

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useMarkNoticesRead, useNotices } from '@/api/moderation';
 import { UpdateCard } from '@/components/moderation/UpdateCard';
 import { PagedList } from '@/components/ui/PagedList';

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, Row } from '@/components/ui/layout';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StepScreen } from '@/components/onboarding/StepScreen';
-import { type Action, Button } from '@/components/ui/Button';
+import { Button, type Action } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';

@@ -1,11 +1,11 @@
-import { type ReactNode, useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useMe, useUpdateProfile } from '@/api/me';
 import {
   AboutFields,
   HealthFields,
-  type TypedProfile,
   useProfileForm,
+  type TypedProfile,
 } from '@/components/accounts/profileForm';
 import { ChoiceField, ClockTimesField } from '@/components/forms/fields';
 import { PermissionStep } from '@/components/onboarding/PermissionStep';

@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, use, useEffect } from 'react';
+import { createContext, use, useEffect, type ReactNode } from 'react';
 import { BackHandler, View } from 'react-native';
 import { Column, Row } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/Screen';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Image, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { usePhoto } from '@/api/photos';
 import { Button } from '@/components/ui/Button';
 import { Spinner } from '@/components/ui/Loaded';

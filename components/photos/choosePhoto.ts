@@ -15,8 +15,9 @@ export async function shrinkPhoto({
   height: number;
 }): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
-  if (Math.max(width, height) > PHOTO_SIDE)
+  if (Math.max(width, height) > PHOTO_SIDE) {
     context.resize(width > height ? { width: PHOTO_SIDE } : { height: PHOTO_SIDE });
+  }
   const image = await context.renderAsync();
   const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
   context.release();

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type ExportFormat, useExport } from '@/api/privacy';
+import { useExport, type ExportFormat } from '@/api/privacy';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';

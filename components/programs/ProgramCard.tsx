@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { PremiumTag } from '@/components/billing/PremiumTag';
-import { type Look, LOOKS } from '@/components/entries/looks';
+import { LOOKS, type Look } from '@/components/entries/looks';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';

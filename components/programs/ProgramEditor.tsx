@@ -9,10 +9,10 @@ import { TasksField } from '@/components/programs/TasksField';
 import { CONDITION_LABELS, GOAL_LABELS } from '@/core/accounts/user';
 import { typedCount } from '@/core/numbers';
 import {
-  type Program,
-  type ProgramDraft,
   programDraftSchema,
   programFieldsSchema,
+  type Program,
+  type ProgramDraft,
 } from '@/core/programs/program';
 
 const schema = programFieldsSchema.extend({ weeks: typedCount }).pipe(programDraftSchema);

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { typedCount } from '@/core/numbers';
-import { type Task, TASK_TYPE_LABELS, taskSchema } from '@/core/programs/program';
+import { TASK_TYPE_LABELS, taskSchema, type Task } from '@/core/programs/program';
 
 const schema = taskSchema.extend({ day: typedCount.pipe(taskSchema.shape.day) });
 

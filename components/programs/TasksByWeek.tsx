@@ -1,5 +1,5 @@
-import { type ReactNode, useState } from 'react';
-import { type Look, LOOKS } from '@/components/entries/looks';
+import { useState, type ReactNode } from 'react';
+import { LOOKS, type Look } from '@/components/entries/looks';
 import { Card } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Chips';
 import { Icon } from '@/components/ui/Icon';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { TaskLine, TasksByWeek } from '@/components/programs/TasksByWeek';
 import { TaskSheet } from '@/components/programs/TaskSheet';

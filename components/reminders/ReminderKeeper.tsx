@@ -5,7 +5,7 @@ import { useNow } from '@/context/clock';
 import { setReminders } from '@/context/reminders';
 import { useServices } from '@/context/services';
 import { useShowToast } from '@/context/toasts';
-import { type Reminder, soonestReminders } from '@/core/reminders/reminder';
+import { soonestReminders, type Reminder } from '@/core/reminders/reminder';
 import { MINUTE_MS, msBetween } from '@/core/time';
 
 /** After longer than this in the background, Today says what is due. */

@@ -12,7 +12,7 @@ import { ReminderBanner } from '@/components/reminders/ReminderBanner';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { useShowToast } from '@/context/toasts';
-import { MAX_REMINDER_TIMES, type Profile, profileSchema } from '@/core/accounts/user';
+import { MAX_REMINDER_TIMES, profileSchema, type Profile } from '@/core/accounts/user';
 
 const schema = profileSchema.pick({ reminderTimes: true });
 

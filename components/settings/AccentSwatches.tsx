@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { type ChoiceProps, listOptions } from '@/components/ui/Chips';
+import { listOptions, type ChoiceProps } from '@/components/ui/Chips';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/layout';
 import { Tappable } from '@/components/ui/Tappable';
-import { type AccentName, radii } from '@/constants/theme';
+import { radii, type AccentName } from '@/constants/theme';
 import { useTheme } from '@/context/appearance';
 
 const ACCENT_LABELS: Record<AccentName, string> = {

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useLeaveCoach, useMyCoaches } from '@/api/coaches';
 import { ProfileSwitch } from '@/components/settings/ProfileSwitch';
 import { Avatar } from '@/components/ui/Avatar';
@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { ConfirmSheet } from '@/components/ui/Sheet';
-import { type Coach, titleOf } from '@/core/coaches/coach';
+import { titleOf, type Coach } from '@/core/coaches/coach';
 
 export function CoachAccess(): ReactNode {
   const coaches = useMyCoaches().data?.coaches;

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useAccount } from '@/api/account';
 import { useSignOut } from '@/api/me';
 import { ListRow } from '@/components/ui/ListRow';
@@ -6,8 +6,9 @@ import { ConfirmSheet } from '@/components/ui/Sheet';
 import { plural } from '@/core/wording';
 
 function warningFor(unsent: number): string {
-  if (unsent === 0)
+  if (unsent === 0) {
     return 'Your health data and reminders are cleared from this phone. They stay in your account.';
+  }
   return `${plural(unsent, 'item is', 'items are')} not sent yet. What is unsent waits on this phone until you sign in here again, and is lost if the app is removed first.`;
 }
 

@@ -3,8 +3,8 @@ import { useMe, useUpdateProfile } from '@/api/me';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { useNow } from '@/context/clock';
 import { useServices } from '@/context/services';
-import { offsetAt } from '@/core/zones';
 import { describeZone } from '@/core/wording';
+import { offsetAt } from '@/core/zones';
 
 /** Shows while the phone's clock and the member's zone disagree, as after a flight. */
 export function ZoneOffer(): ReactNode {

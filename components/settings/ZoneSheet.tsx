@@ -1,5 +1,5 @@
 import zoneNames from '@vvo/tzdb/time-zones-names.json';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Input } from '@/components/ui/Input';
 import { Column } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';

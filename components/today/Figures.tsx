@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useMe } from '@/api/me';
 import { useTodaysEntries, useUnsentChanges } from '@/api/entries';
+import { useMe } from '@/api/me';
 import { LatestGlucose } from '@/components/today/LatestGlucose';
 import { Tiles } from '@/components/today/Tiles';
 import { Card } from '@/components/ui/Card';

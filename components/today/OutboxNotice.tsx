@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactNode, useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useUnsentChanges } from '@/api/entries';
 import { Notice, OfflineNotice } from '@/components/ui/Notice';
 import { useIsOnline } from '@/context/connection';
@@ -34,8 +34,9 @@ export function OutboxNotice(): ReactNode {
       />
     );
   }
-  if (changes.length === 0)
+  if (changes.length === 0) {
     return <OfflineNotice text="You can keep logging. Entries are sent when you reconnect." />;
+  }
 
   const pending = `${plural(changes.length, 'change')} pending, safe on this phone until sent.`;
   return isOnline ? <SlowSendNotice text={pending} /> : <OfflineNotice text={pending} />;

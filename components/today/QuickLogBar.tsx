@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { type Look, LOOKS } from '@/components/entries/looks';
+import { LOOKS, type Look } from '@/components/entries/looks';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon, IconBadge } from '@/components/ui/Icon';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { type Look, LOOKS } from '@/components/entries/looks';
+import { LOOKS, type Look } from '@/components/entries/looks';
 import { Card } from '@/components/ui/Card';
 import { Icon, IconBadge } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/layout';

@@ -4,7 +4,7 @@ import { columnAxis, numberAxis } from '@/components/trends/charts/axes';
 import { Legend, type LegendItem } from '@/components/trends/charts/Legend';
 import { Plot, SHORT_PLOT_HEIGHT } from '@/components/trends/charts/Plot';
 import { StackedBars } from '@/components/trends/charts/series';
-import { type Figure, spokenFigures } from '@/components/trends/FigureRow';
+import { spokenFigures, type Figure } from '@/components/trends/FigureRow';
 import { sum } from '@/core/numbers';
 import { daysOfPeriod, shiftDay } from '@/core/time';
 import { formatDay } from '@/core/wording';

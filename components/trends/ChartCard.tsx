@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type Figure, FigureRow } from '@/components/trends/FigureRow';
+import { FigureRow, type Figure } from '@/components/trends/FigureRow';
 import { Card } from '@/components/ui/Card';
 import { Tag } from '@/components/ui/Tag';
 import type { Person } from '@/core/accounts/user';

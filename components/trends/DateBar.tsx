@@ -1,6 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { type DayChoice, type PeriodChoice, SPANS } from '@/components/trends/usePeriod';
+import { SPANS, type DayChoice, type PeriodChoice } from '@/components/trends/usePeriod';
 import { Button, IconButton } from '@/components/ui/Button';
 import type { Options } from '@/components/ui/Chips';
 import { Icon } from '@/components/ui/Icon';

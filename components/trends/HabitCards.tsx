@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { type Look, LOOKS } from '@/components/entries/looks';
+import { LOOKS, type Look } from '@/components/entries/looks';
 import { BarsCard } from '@/components/trends/BarsCard';
 import type { TrendView } from '@/components/trends/ChartCard';
 import { useTheme } from '@/context/appearance';
 import { sum } from '@/core/numbers';
 import { daysOfPeriod } from '@/core/time';
-import { type DayFigure, type Indicators, WEEK_DAYS } from '@/core/trends/indicators';
+import { WEEK_DAYS, type DayFigure, type Indicators } from '@/core/trends/indicators';
 import { meanOf } from '@/core/trends/series';
 import { formatCount, formatDuration } from '@/core/wording';
 

@@ -17,7 +17,7 @@ import { radii, sizes, space, type ToneName } from '@/constants/theme';
 import { useTheme } from '@/context/appearance';
 import type { Person } from '@/core/accounts/user';
 import { localDay } from '@/core/time';
-import { type Dish, type MealRanking as Ranking, riseNumber } from '@/core/trends/meals';
+import { riseNumber, type Dish, type MealRanking as Ranking } from '@/core/trends/meals';
 import { formatCount, plural } from '@/core/wording';
 
 interface DishListProps {

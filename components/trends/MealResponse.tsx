@@ -5,7 +5,7 @@ import { FigureRow, glucoseFigure } from '@/components/trends/FigureRow';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import type { GlucoseUnit } from '@/core/glucose/units';
-import { type MealResponse, NO_RESPONSE_REASONS, riseNumber } from '@/core/trends/meals';
+import { NO_RESPONSE_REASONS, riseNumber, type MealResponse } from '@/core/trends/meals';
 
 export function ResponseFigures({
   response,

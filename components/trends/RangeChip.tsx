@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPANS } from '@/components/trends/usePeriod';
 import { Chips } from '@/components/ui/Chips';

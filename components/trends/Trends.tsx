@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { type Overview, useOverview } from '@/api/trends';
+import { useOverview, type Overview } from '@/api/trends';
 import { AdherenceCard } from '@/components/medicines/AdherenceCard';
 import { PeriodBar } from '@/components/trends/DateBar';
 import { GlucoseCard } from '@/components/trends/GlucoseCard';

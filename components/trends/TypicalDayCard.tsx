@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/context/appearance';
 import { formatGlucose, glucoseNumber, type GlucoseUnit } from '@/core/glucose/units';
 import { formatMinuteOfDay, summariseTypicalDay } from '@/core/trends/describeFigures';
-import { showsTypicalDay, type Slot, SLOT_MINUTES } from '@/core/trends/glucose';
+import { showsTypicalDay, SLOT_MINUTES, type Slot } from '@/core/trends/glucose';
 
 function stopOf({ minute, p5, p25, median, p75, p95 }: Slot, unit: GlucoseUnit): Stop {
   const between = (low: number, high: number): string =>

@@ -4,7 +4,7 @@ import { ChartCard, type TrendView } from '@/components/trends/ChartCard';
 import { Legend } from '@/components/trends/charts/Legend';
 import { Plot, SHORT_PLOT_HEIGHT } from '@/components/trends/charts/Plot';
 import { vitalDrawing } from '@/components/trends/charts/vitalDrawing';
-import { type Figure, spokenFigures } from '@/components/trends/FigureRow';
+import { spokenFigures, type Figure } from '@/components/trends/FigureRow';
 import { Tag } from '@/components/ui/Tag';
 import type { ToneName } from '@/constants/theme';
 import { useTheme } from '@/context/appearance';

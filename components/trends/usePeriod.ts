@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useLocalDay } from '@/context/clock';
-import { type Period, periodOfDays, shiftDay } from '@/core/time';
+import { periodOfDays, shiftDay, type Period } from '@/core/time';
 
 export const SPANS = { '7': '7 days', '30': '30 days', '90': '90 days' };
 

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { Write } from '@/api/requests';
 import { ConfirmSheet } from '@/components/ui/Sheet';
 

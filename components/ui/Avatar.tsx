@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { type AccentName, radii, sizes } from '@/constants/theme';
+import { radii, sizes, type AccentName } from '@/constants/theme';
 import { useTheme } from '@/context/appearance';
 import { sum } from '@/core/numbers';
 

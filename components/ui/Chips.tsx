@@ -69,12 +69,13 @@ export function Chips<Value extends string>({
       onPress={() => onChange(option)}
     />
   ));
-  if (!scrolls)
+  if (!scrolls) {
     return (
       <Row role="radiogroup" wraps>
         {chips}
       </Row>
     );
+  }
   return (
     <ScrollView
       horizontal

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { type Action, Button } from '@/components/ui/Button';
+import { Button, type Action } from '@/components/ui/Button';
 import { IconBadge, type IconName } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';

@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { Field, type FieldProps } from '@/components/ui/Field';
 import { Row } from '@/components/ui/layout';

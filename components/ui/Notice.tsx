@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { messageOf } from '@/api/http';
-import { type Action, Button } from '@/components/ui/Button';
+import { Button, type Action } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';

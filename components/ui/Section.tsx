@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type Action, Button } from '@/components/ui/Button';
+import { Button, type Action } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 

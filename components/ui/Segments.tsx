@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { type ChoiceProps, listOptions } from '@/components/ui/Chips';
+import { listOptions, type ChoiceProps } from '@/components/ui/Chips';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { BAR_TEXT_SCALE, radii, space } from '@/constants/theme';

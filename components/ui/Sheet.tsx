@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { type Action, Button, IconButton } from '@/components/ui/Button';
+import { Button, IconButton, type Action } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/layout';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';

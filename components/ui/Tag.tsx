@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
-import { BAR_TEXT_SCALE, radii, space, type ToneName, typeScale } from '@/constants/theme';
+import { BAR_TEXT_SCALE, radii, space, typeScale, type ToneName } from '@/constants/theme';
 import { useTheme } from '@/context/appearance';
 
 export interface TagProps {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
-import { type ToneName, typeScale } from '@/constants/theme';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { typeScale, type ToneName } from '@/constants/theme';
 import { useTheme } from '@/context/appearance';
 
 export interface TextProps extends NativeTextProps {

@@ -1,8 +1,8 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
-import { useTheme } from '@/context/appearance';
 import { refreshReads } from '@/api/refresh';
+import { useTheme } from '@/context/appearance';
 
 export function usePullToRefresh(): ReactElement<RefreshControlProps> {
   const color = useTheme().tones.accent.strong;

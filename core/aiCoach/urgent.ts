@@ -1,7 +1,7 @@
 import { anyOf, plainText } from '@/core/aiCoach/patterns';
 import { labelReadings } from '@/core/aiCoach/toldReadings';
 import type { DraftOf } from '@/core/entries/entry';
-import { type Advice, adviceFor, alertFor } from '@/core/glucose/alerts';
+import { adviceFor, alertFor, type Advice } from '@/core/glucose/alerts';
 import { LOW_BELOW_MGDL } from '@/core/glucose/ranges';
 import { formatGlucose } from '@/core/glucose/units';
 import { alertingReadingIn } from '@/core/phrases/read';
@@ -51,7 +51,8 @@ export function urgentAdviceOn(text: string, setting: PhraseSetting): string | n
     return isGuessedLow ? adviceOnSigns(setting) : asText(advice);
   }
   // Signs now matter more than a reading from earlier.
-  if (plainText(text).replace(DENIED, ' ').search(SIGNS_OF_A_LOW) >= 0)
+  if (plainText(text).replace(DENIED, ' ').search(SIGNS_OF_A_LOW) >= 0) {
     return adviceOnSigns(setting);
+  }
   return advice ? asText(advice) : null;
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { planSchema } from '@/core/accounts/user';
-import { type Purchase, purchaseSchema } from '@/core/billing/purchase';
+import { purchaseSchema, type Purchase } from '@/core/billing/purchase';
 import type { Period } from '@/core/time';
 
 const stateSchema = z.enum([...purchaseSchema.shape.status.options, 'granted', 'none']);

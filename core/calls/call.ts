@@ -2,8 +2,8 @@ import { openCamera, setMuted, turnCamera } from '@/core/calls/camera';
 import { createLink, type Link } from '@/core/calls/link';
 import type { CallMedia } from '@/core/calls/media';
 import { isBroadcaster, isViewer, type Room } from '@/core/calls/room';
-import { type Admission, type CallEvents, RENEW_SEAT_MS } from '@/core/calls/signals';
-import { CallError, type CallState, dropped, JOINING } from '@/core/calls/state';
+import { RENEW_SEAT_MS, type Admission, type CallEvents } from '@/core/calls/signals';
+import { CallError, dropped, JOINING, type CallState } from '@/core/calls/state';
 
 export interface Signalling {
   /** Gives a socket that is still connecting, as after a drop, the time to finish. */

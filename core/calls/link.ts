@@ -42,9 +42,9 @@ export function createLink(options: LinkOptions): Link {
   });
 
   ownStream?.getTracks().forEach((track) => {
-    if (isSendOnly)
+    if (isSendOnly) {
       connection.addTransceiver(track, { direction: 'sendonly', streams: [ownStream] });
-    else connection.addTrack(track, ownStream);
+    } else connection.addTrack(track, ownStream);
   });
 
   async function describe(type: Description['type']): Promise<void> {
@@ -64,8 +64,9 @@ export function createLink(options: LinkOptions): Link {
       if (content.type === 'offer') await describe('answer');
     }
     if (!hasDescription) return;
-    for (const candidate of waitingCandidates.splice(0))
+    for (const candidate of waitingCandidates.splice(0)) {
       await connection.addIceCandidate(candidate);
+    }
   }
 
   return {

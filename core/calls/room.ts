@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MINUTE_MS, type Moment, msBetween } from '@/core/time';
+import { MINUTE_MS, msBetween, type Moment } from '@/core/time';
 
 export const JOIN_EARLY_MINUTES = 5;
 

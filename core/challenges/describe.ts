@@ -1,8 +1,8 @@
 import {
-  type Challenge,
-  type ChallengeKind,
   MAX_DAY_STEPS,
   REVIEW_ABOVE_STEPS,
+  type Challenge,
+  type ChallengeKind,
 } from '@/core/challenges/challenge';
 import { daysBetween } from '@/core/time';
 import { formatCount, formatDay, plural } from '@/core/wording';

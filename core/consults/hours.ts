@@ -59,14 +59,16 @@ export function spanOn(day: string, { from, to }: HoursRange, zone: string): Spa
 
 function faultOf(range: HoursRange, earlier: HoursRange[]): string | undefined {
   const spanOf = (any: HoursRange): Span => spanOn('2000-01-01', any, 'UTC');
-  if (minutesOf(spanOf(range)) < CONSULT_MINUTES)
+  if (minutesOf(spanOf(range)) < CONSULT_MINUTES) {
     return `End at least ${CONSULT_MINUTES} minutes after the start.`;
+  }
   if (
     earlier.some(
       (other) => other.weekday === range.weekday && overlap(spanOf(other), spanOf(range)),
     )
-  )
+  ) {
     return `These hours overlap others on ${range.weekday}.`;
+  }
   return undefined;
 }
 

@@ -2,12 +2,12 @@ import { z } from 'zod';
 import { coachSchema } from '@/core/coaches/coach';
 import { CONSULT_MINUTES, isTooSoonToBook } from '@/core/consults/consult';
 import {
-  type HoursRange,
   minutesOf,
   overlap,
-  type Span,
   spanFrom,
   spanOn,
+  type HoursRange,
+  type Span,
 } from '@/core/consults/hours';
 import { eachDay, localDay, MINUTE_MS, shiftDay, shiftInstant } from '@/core/time';
 import { formatDay } from '@/core/wording';

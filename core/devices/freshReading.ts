@@ -1,5 +1,5 @@
 import type { DeviceRecord } from '@/core/devices/records';
-import { type DraftOf, isInFuture } from '@/core/entries/entry';
+import { isInFuture, type DraftOf } from '@/core/entries/entry';
 import { glucoseValueSchema } from '@/core/entries/values';
 import { MINUTE_MS, msBetween } from '@/core/time';
 

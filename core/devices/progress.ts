@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import {
-  type Access,
   FIRST_SYNC_DAYS,
-  type HealthKind,
   healthKindSchema,
+  type Access,
+  type HealthKind,
   type RecordPage,
 } from '@/core/devices/records';
 import type { BatchResult } from '@/core/entries/batch';

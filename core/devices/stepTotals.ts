@@ -1,5 +1,5 @@
-import { type DeviceRecord, FIRST_SYNC_DAYS, type RecordPage } from '@/core/devices/records';
-import { atLocalTime, localDay, type Period, periodOfDays, shiftDay } from '@/core/time';
+import { FIRST_SYNC_DAYS, type DeviceRecord, type RecordPage } from '@/core/devices/records';
+import { atLocalTime, localDay, periodOfDays, shiftDay, type Period } from '@/core/time';
 
 export type StepsByDay = Record<string, number>;
 
@@ -32,8 +32,9 @@ export async function readStepTotals(
     .map(([day, steps]) => [day, Math.round(steps)] as const)
     .filter(([day, steps]) => steps > 0 && day >= firstDay);
   // Withdrawn access also reads as no steps at all, and must not delete the synced days.
-  if (totals.length === 0)
+  if (totals.length === 0) {
     return { records: [], deletedIds: [], next: since ?? '{}', hasMore: false };
+  }
 
   const after = Object.fromEntries(totals);
   return {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type Entry, entrySchema, FUTURE_TIME_MESSAGE, isInFuture } from '@/core/entries/entry';
+import { entrySchema, FUTURE_TIME_MESSAGE, isInFuture, type Entry } from '@/core/entries/entry';
 
 export const MAX_BATCH_SIZE = 1000;
 

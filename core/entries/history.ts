@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { type Entry, entrySchema, newestFirst } from '@/core/entries/entry';
-import { type Change, type ShownEntry, withUnsentChanges } from '@/core/entries/outbox';
-import { type Night, nightsOf } from '@/core/entries/sleep';
+import { entrySchema, newestFirst, type Entry } from '@/core/entries/entry';
+import { withUnsentChanges, type Change, type ShownEntry } from '@/core/entries/outbox';
+import { nightsOf, type Night } from '@/core/entries/sleep';
 
 /** A local day's sensor readings as one row. It takes the id and time of the newest. */
 const sensorDaySchema = z.object({

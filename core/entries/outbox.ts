@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type Entry, entrySchema, newestFirst } from '@/core/entries/entry';
+import { entrySchema, newestFirst, type Entry } from '@/core/entries/entry';
 
 /** The newest unsent change to one entry, whose id it shares. */
 export const changeSchema = z.object({

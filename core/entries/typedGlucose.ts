@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { MAX_MGDL, MIN_MGDL } from '@/core/entries/values';
-import { formatGlucose, glucoseNumber, type GlucoseUnit, toMgdl } from '@/core/glucose/units';
+import { formatGlucose, glucoseNumber, toMgdl, type GlucoseUnit } from '@/core/glucose/units';
 import { typedDecimal } from '@/core/numbers';
 
 function isPossible(amount: number, unit: GlucoseUnit): boolean {

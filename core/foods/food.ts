@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { carbsOf } from '@/core/entries/describe';
-import { type MealItem, mealItemSchema, mealValueSchema } from '@/core/entries/values';
+import { mealItemSchema, mealValueSchema, type MealItem } from '@/core/entries/values';
 import { roundTo, sum } from '@/core/numbers';
 import { freeText, requiredText } from '@/core/text';
 import { formatCount } from '@/core/wording';

@@ -1,6 +1,6 @@
 import { entriesOfType, type Entry } from '@/core/entries/entry';
 import type { MealItem } from '@/core/entries/values';
-import { firstOfEach, type Food, foodKey } from '@/core/foods/food';
+import { firstOfEach, foodKey, type Food } from '@/core/foods/food';
 
 /** Each combination of foods once, as it was last eaten. `entries` are newest first. */
 export function recentMeals(entries: Entry[]): MealItem[][] {

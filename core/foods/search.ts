@@ -1,5 +1,5 @@
 import Fuse from 'fuse.js';
-import { firstOfEach, type Food, foodKey } from '@/core/foods/food';
+import { firstOfEach, foodKey, type Food } from '@/core/foods/food';
 import { STAPLES } from '@/core/foods/staples';
 
 const MAX_RESULTS = 8;

@@ -71,8 +71,9 @@ interface CoachReach {
 /** Never suggests that anyone is watching: a member must not wait for a coach to act. */
 export function coachNoteFor({ sharesLogs, hasCoach, isSent }: CoachReach): string {
   if (!hasCoach) return 'No coach is assigned to you, so nobody else is told of this reading.';
-  if (!sharesLogs)
+  if (!sharesLogs) {
     return 'You are not sharing your logs, so your coach is not told of this reading.';
+  }
   if (!isSent) return 'This reading is not sent yet, so your coach cannot see it.';
   return 'Flagged for your coach to read later. Nobody watches your readings in real time, so do not wait for a reply.';
 }

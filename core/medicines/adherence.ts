@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type Dose, statusOf } from '@/core/medicines/doses';
+import { statusOf, type Dose } from '@/core/medicines/doses';
 
 const dayAdherenceSchema = z.object({
   day: z.string(),

@@ -1,6 +1,6 @@
-import { entriesOfType, type Entry, type EntryOf, newestFirst } from '@/core/entries/entry';
+import { entriesOfType, newestFirst, type Entry, type EntryOf } from '@/core/entries/entry';
 import type { Medication } from '@/core/medicines/medication';
-import { type ScheduledDose, scheduledDoses } from '@/core/medicines/schedule';
+import { scheduledDoses, type ScheduledDose } from '@/core/medicines/schedule';
 import { DAY_MS, eachDay, HOUR_MS, localDay, msBetween, shiftDay } from '@/core/time';
 
 const MISSED_AFTER_MS = 2 * HOUR_MS;

@@ -1,4 +1,4 @@
-import { type Medication, type Regimen, WEEKDAYS } from '@/core/medicines/medication';
+import { WEEKDAYS, type Medication, type Regimen } from '@/core/medicines/medication';
 import { atLocalTime, localClockTime, localDay } from '@/core/time';
 
 export interface ScheduledDose {

@@ -1,15 +1,15 @@
 import {
-  type Draft,
-  type DraftOf,
   draftSchema,
   FUTURE_TIME_MESSAGE,
   isInFuture,
+  type Draft,
+  type DraftOf,
 } from '@/core/entries/entry';
 import { typedGlucose } from '@/core/entries/typedGlucose';
 import { alertFor } from '@/core/glucose/alerts';
-import { type Clause, divideIntoClauses, LONGEST_CLAUSE, toClause } from '@/core/phrases/clauses';
-import { glucoseUnitOf, type PhraseSetting, toDraft } from '@/core/phrases/toDraft';
-import { type Facts, tokenise } from '@/core/phrases/tokens';
+import { divideIntoClauses, LONGEST_CLAUSE, toClause, type Clause } from '@/core/phrases/clauses';
+import { glucoseUnitOf, toDraft, type PhraseSetting } from '@/core/phrases/toDraft';
+import { tokenise, type Facts } from '@/core/phrases/tokens';
 
 export type PhraseResult =
   | { outcome: 'read'; drafts: Draft[] }

@@ -1,5 +1,5 @@
 import type { Draft, EntryType } from '@/core/entries/entry';
-import { type GlucoseUnit, glucoseUnitSchema, toMgdl } from '@/core/glucose/units';
+import { glucoseUnitSchema, toMgdl, type GlucoseUnit } from '@/core/glucose/units';
 import { readCount, readDecimal, roundTo } from '@/core/numbers';
 import type { Clause } from '@/core/phrases/clauses';
 import { readMoment, readNight } from '@/core/phrases/times';

@@ -5,11 +5,11 @@ import {
   CONTEXTS,
   DAYS,
   FILLER,
+  SUBJECTS,
+  UNITS,
   type NamedDay,
   type Subject,
-  SUBJECTS,
   type Unit,
-  UNITS,
 } from '@/core/phrases/vocabulary';
 
 /** What a run of words says. A clause states each of these at most once. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { taskSchema } from '@/core/programs/program';
-import { daysBetween, eachDay, localDay, type Period, shiftDay, shiftInstant } from '@/core/time';
+import { daysBetween, eachDay, localDay, shiftDay, shiftInstant, type Period } from '@/core/time';
 
 const enrollmentStateSchema = z.enum(['active', 'paused', 'completed', 'left']);
 export type EnrollmentState = z.infer<typeof enrollmentStateSchema>;

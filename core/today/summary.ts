@@ -1,5 +1,5 @@
 import { carbsOf } from '@/core/entries/describe';
-import { entriesOfType, type Entry, type EntryOf, newestFirst } from '@/core/entries/entry';
+import { entriesOfType, newestFirst, type Entry, type EntryOf } from '@/core/entries/entry';
 import { sleepMinutesByDay } from '@/core/entries/sleep';
 import { countedSteps, stepsByDay } from '@/core/entries/steps';
 import { localDay } from '@/core/time';

@@ -1,11 +1,11 @@
 import type { Person } from '@/core/accounts/user';
 import {
-  type GlucoseRange,
   IN_RANGE_UP_TO_MGDL,
   LOW_BELOW_MGDL,
   RANGE_LABELS,
   VERY_HIGH_ABOVE_MGDL,
   VERY_LOW_BELOW_MGDL,
+  type GlucoseRange,
 } from '@/core/glucose/ranges';
 import { glucoseNumber, type GlucoseUnit } from '@/core/glucose/units';
 import { DAY_MS, MINUTE_MS } from '@/core/time';

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { carbsOf } from '@/core/entries/describe';
 import { entriesOfType, type Entry } from '@/core/entries/entry';
-import { type VitalKind, vitalKindSchema } from '@/core/entries/values';
+import { vitalKindSchema, type VitalKind } from '@/core/entries/values';
 import { sum } from '@/core/numbers';
-import { DAY_MS, daysBetween, localDay, type Period, shiftDay, shiftInstant } from '@/core/time';
+import { DAY_MS, daysBetween, localDay, shiftDay, shiftInstant, type Period } from '@/core/time';
 import { groupedBy, meanOf } from '@/core/trends/series';
 
 export const WEEK_DAYS = 7;

@@ -1,10 +1,10 @@
 import { openDevDatabase } from '@/dev/database';
 import { LOGINS, onboardLogin, userOfLogin } from '@/dev/logins';
 import { seedOnce } from '@/dev/seed';
-import { startSession } from '@/server/accounts/sessions';
-import type { Db } from '@/server/database/connect';
 import { grantAYear } from '@/dev/seed/programs';
+import { startSession } from '@/server/accounts/sessions';
 import { acceptTerms } from '@/server/community/profiles';
+import type { Db } from '@/server/database/connect';
 
 async function createMember(db: Db, login: string, now: Date): Promise<void> {
   const member = await onboardLogin(db, login, { aiConsent: true }, now);

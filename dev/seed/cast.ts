@@ -1,5 +1,5 @@
 import { DAY_MS } from '@/core/time';
-import { type LOGINS, onboardCoach, onboardLogin } from '@/dev/logins';
+import { onboardCoach, onboardLogin, type LOGINS } from '@/dev/logins';
 import type { UserRow } from '@/server/accounts/tables';
 import { assignCoach } from '@/server/coaches/assignments';
 import type { Db } from '@/server/database/connect';
@@ -112,8 +112,9 @@ export async function createCast(db: Db, now: Date): Promise<Cast> {
     ),
   };
 
-  for (const member of [cast.maya, cast.george, cast.priya])
+  for (const member of [cast.maya, cast.george, cast.priya]) {
     await assignCoach(db, member.id, cast.doctor.id, joined);
+  }
   await assignCoach(db, cast.maya.id, cast.nutritionist.id, joined);
   await db.updateTable('assignments').set({ isNew: false }).execute();
   return cast;

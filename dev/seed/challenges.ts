@@ -44,7 +44,7 @@ async function keepHabit(
   for (const day of eachDay(start, yesterday)) {
     const isKept =
       day >= shiftDay(yesterday, -1) || vary(`${member.name} ${day} habit`, 0, 1) < 0.6;
-    if (isKept)
+    if (isKept) {
       await setCheckIn(
         db,
         member.id,
@@ -52,6 +52,7 @@ async function keepHabit(
         true,
         new Date(atLocalTime(day, '19:00', member.timezone)),
       );
+    }
   }
 }
 

@@ -1,4 +1,4 @@
-import { type HoursRange, WEEKDAYS } from '@/core/consults/hours';
+import { WEEKDAYS, type HoursRange } from '@/core/consults/hours';
 import { DEFAULT_SEATS } from '@/core/liveSessions/session';
 import { atLocalTime, localDay, shiftDay } from '@/core/time';
 import type { Cast } from '@/dev/seed/cast';
@@ -33,6 +33,7 @@ export async function seedConsults(db: Db, cast: Cast, now: Date): Promise<void>
     },
     { host: trainer, title: 'Strength with a chair', start: inDays(3, '12:30'), minutes: 30 },
   ];
-  for (const { host, ...plan } of sessions)
+  for (const { host, ...plan } of sessions) {
     await scheduleSession(db, host.id, { ...plan, seats: DEFAULT_SEATS }, now);
+  }
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { type Food, foodSchema, scaleItem } from '@/core/foods/food';
+import { foodSchema, scaleItem, type Food } from '@/core/foods/food';
 import { STAPLES } from '@/core/foods/staples';
 import type { Cast } from '@/dev/seed/cast';
 import type { Db } from '@/server/database/connect';
@@ -14,8 +14,9 @@ export async function seedFoods(db: Db, { maya, priya }: Cast): Promise<void> {
   const items = staples('Greek yogurt', 'Raspberries', 'Walnuts').map((food) => scaleItem(food, 1));
   for (const { id } of [maya, priya]) {
     await keepFood(db, id, { ...recipe, id: randomUUID(), isOwn: true, isPinned: true });
-    for (const food of staples('Roti', 'Apple'))
+    for (const food of staples('Roti', 'Apple')) {
       await keepFood(db, id, { ...food, id: randomUUID(), isOwn: false, isPinned: true });
+    }
     await keepMeal(db, id, { id: randomUUID(), name: 'Usual breakfast', items });
   }
 }

@@ -1,13 +1,13 @@
-import { createCast } from '@/dev/seed/cast';
-import { seedLogs } from '@/dev/seed/logs';
-import type { Db } from '@/server/database/connect';
-import { seedPrograms } from '@/dev/seed/programs';
-import { seedMedicines } from '@/dev/seed/medicines';
-import { seedFoods } from '@/dev/seed/foods';
-import { seedCommunity } from '@/dev/seed/community';
-import { seedChat } from '@/dev/seed/chat';
-import { seedConsults } from '@/dev/seed/consults';
 import { sql } from 'kysely';
+import { createCast } from '@/dev/seed/cast';
+import { seedChat } from '@/dev/seed/chat';
+import { seedCommunity } from '@/dev/seed/community';
+import { seedConsults } from '@/dev/seed/consults';
+import { seedFoods } from '@/dev/seed/foods';
+import { seedLogs } from '@/dev/seed/logs';
+import { seedMedicines } from '@/dev/seed/medicines';
+import { seedPrograms } from '@/dev/seed/programs';
+import type { Db } from '@/server/database/connect';
 
 /** Fills an empty database with demo data, and leaves any other alone. */
 export async function seedOnce(db: Db, now: Date): Promise<void> {

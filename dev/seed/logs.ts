@@ -10,7 +10,7 @@ import {
   shiftDay,
   shiftInstant,
 } from '@/core/time';
-import { type Cast, DEMO_DAYS } from '@/dev/seed/cast';
+import { DEMO_DAYS, type Cast } from '@/dev/seed/cast';
 import { mealsOn } from '@/dev/seed/meals';
 import { sensorReadings } from '@/dev/seed/sensor';
 import { vary } from '@/dev/seed/variety';
@@ -97,19 +97,21 @@ function georgesDay(on: DemoDay): Entry[] {
     fingerStick(at('07:20'), some('fasting', 105, 145) + daysAgo / 5, 'fasting'),
     exercise(on, 'walk', 105),
   ];
-  if (daysAgo % 2 === 1)
+  if (daysAgo % 2 === 1) {
     entries.push(
       fingerStick(at('20:30'), some('evening', 135, 215), 'post-meal'),
       weight(on, 89.4, 2.8),
     );
+  }
   if (daysAgo % 5 === 1) {
     entries.push(
       vital(on, { kind: 'bp', numbers: [some('systolic', 124, 142), some('diastolic', 76, 88)] }),
       vital(on, { kind: 'heartRate', numbers: [some('pulse', 64, 78)] }),
     );
   }
-  if (daysAgo === 2)
+  if (daysAgo === 2) {
     entries.push({ ...fingerStick(at('21:05'), 268, 'post-meal'), note: 'Birthday cake' });
+  }
   if (daysAgo === 85) entries.push(vital(on, { kind: 'hba1c', numbers: [7.9] }));
   if (daysAgo === 4) entries.push(vital(on, { kind: 'hba1c', numbers: [7.2] }));
   return entries;

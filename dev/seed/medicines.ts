@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Entry } from '@/core/entries/entry';
 import type { MedicationFields } from '@/core/medicines/medication';
-import { type ScheduledDose, scheduledDoses } from '@/core/medicines/schedule';
+import { scheduledDoses, type ScheduledDose } from '@/core/medicines/schedule';
 import { atLocalTime, eachDay, localDay, MINUTE_MS, shiftDay, shiftInstant } from '@/core/time';
-import { type Cast, DEMO_DAYS } from '@/dev/seed/cast';
+import { DEMO_DAYS, type Cast } from '@/dev/seed/cast';
 import { vary } from '@/dev/seed/variety';
 import type { UserRow } from '@/server/accounts/tables';
 import type { Db } from '@/server/database/connect';

@@ -7,9 +7,9 @@ import {
   HOUR_MS,
   MINUTE_MS,
   msBetween,
-  type Period,
   shiftInstant,
   toInstant,
+  type Period,
 } from '@/core/time';
 import { vary } from '@/dev/seed/variety';
 

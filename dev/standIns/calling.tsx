@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { CallError } from '@/core/calls/state';
 import { browserMedia } from '@/dev/standIns/browserMedia';
 import type { Calling, VideoProps } from '@/services/calling';

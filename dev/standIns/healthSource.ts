@@ -1,8 +1,8 @@
 import {
+  KindRefused,
   type Access,
   type DeviceRecord,
   type HealthKind,
-  KindRefused,
 } from '@/core/devices/records';
 import { MINUTE_MS, shiftInstant } from '@/core/time';
 import type { HealthSource } from '@/services/health/healthSource';

@@ -75,11 +75,12 @@ export function createFakeStore(ledger: Ledger, now: () => Date, newId: () => st
     if (outcome === 'cancelled' || outcome === 'failed') return { outcome };
 
     const running = newest && isRunning(newest) ? newest : undefined;
-    if (running?.period === period)
+    if (running?.period === period) {
       return {
         outcome: 'purchased',
         proof: proofOf(await record({ ...running, status: 'active' })),
       };
+    }
 
     const charge = {
       id: await nextChargeId(),

@@ -1,5 +1,5 @@
 import { sha256 } from 'js-sha256';
-import { type Purchase, purchaseSchema } from '@/core/billing/purchase';
+import { purchaseSchema, type Purchase } from '@/core/billing/purchase';
 import type { PurchaseVerifier } from '@/server/billing/verifier';
 
 /** No secret: production has no verifier that trusts it. */

@@ -46,8 +46,9 @@ export async function makeAdmin(db: Db, code: string): Promise<UserRow> {
   if (!user || code.length < accountCode(user.id).length) {
     throw new Error('Give the account code from the top of Profile: npm run admin -- 1A2B3C4D');
   }
-  if (other)
+  if (other) {
     throw new Error("Two accounts have that code. Give the whole id, from the account's export.");
+  }
   return db
     .updateTable('users')
     .set({ role: 'admin' })

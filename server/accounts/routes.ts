@@ -1,16 +1,16 @@
 import { z } from 'zod';
+import { listedPersonSchema } from '@/core/accounts/directory';
 import { providerSchema, sessionSchema } from '@/core/accounts/session';
 import { profileSchema, userSchema } from '@/core/accounts/user';
+import { freeText } from '@/core/text';
+import { searchPeople } from '@/server/accounts/directory';
 import { describeUser, updateProfile } from '@/server/accounts/profile';
 import { endSession, startSession } from '@/server/accounts/sessions';
 import { findOrCreateUser } from '@/server/accounts/users';
-import { type Api, doneSchema } from '@/server/http/api';
+import { doneSchema, type Api } from '@/server/http/api';
 import { bearerToken } from '@/server/http/guard';
-import type { ServerServices } from '@/server/services';
-import { listedPersonSchema } from '@/core/accounts/directory';
-import { freeText } from '@/core/text';
-import { searchPeople } from '@/server/accounts/directory';
 import { sessionRoom } from '@/server/realtime/rooms';
+import type { ServerServices } from '@/server/services';
 
 export function accountRoutes(api: Api, { db, now, identity }: ServerServices): void {
   api.get('/v1/auth/provider', {

@@ -23,16 +23,18 @@ export function askAiFor(
 ): AskAi {
   let deadline: AbortSignal | undefined;
   return async (answerSchema, question) => {
-    if (!member.aiConsent)
+    if (!member.aiConsent) {
       throw new Refusal(403, 'ai_consent_needed', 'Agree to the AI first, or log this by hand.');
+    }
     if (!ai) throw unavailable();
     deadline ??= AbortSignal.timeout(timeoutMs);
     const answer = await question(ai, deadline).catch(() => {
       throw unavailable();
     });
     const checked = answerSchema.safeParse(answer);
-    if (!checked.success)
+    if (!checked.success) {
       throw new Refusal(422, 'not_understood', 'The AI could not make sense of that.');
+    }
     return checked.data;
   };
 }

@@ -1,8 +1,8 @@
 import type { Condition, Goal } from '@/core/accounts/user';
 import type { Nudge } from '@/core/aiCoach/nudge';
-import type { DayFigure } from '@/core/trends/indicators';
 import type { Medication } from '@/core/medicines/medication';
 import type { PhraseSetting } from '@/core/phrases/toDraft';
+import type { DayFigure } from '@/core/trends/indicators';
 
 export interface TextToRead extends PhraseSetting {
   text: string;

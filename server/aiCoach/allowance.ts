@@ -1,4 +1,4 @@
-import { type Allowance, FREE_MESSAGES_A_DAY } from '@/core/aiCoach/exchange';
+import { FREE_MESSAGES_A_DAY, type Allowance } from '@/core/aiCoach/exchange';
 import { HOUR_MS, localDay, MINUTE_MS, periodOfDays, shiftInstant } from '@/core/time';
 import type { UserRow } from '@/server/accounts/tables';
 import { planOf } from '@/server/billing/plan';
@@ -30,8 +30,9 @@ export async function allowanceOf(db: Db, member: UserRow, now: Date): Promise<A
     .limit(1)
     .$narrowType<{ countsUntil: string }>()
     .executeTakeFirst();
-  if (latest && latest.countsUntil > now.toISOString())
+  if (latest && latest.countsUntil > now.toISOString()) {
     return { left: Math.max(0, FREE_MESSAGES_A_DAY - latest.used), renewsAt: latest.countsUntil };
+  }
 
   const today = localDay(now, member.timezone);
   const midnight = periodOfDays(today, today, member.timezone).to;

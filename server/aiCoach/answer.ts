@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type Exchange, FREE_MESSAGES_A_DAY, type Question } from '@/core/aiCoach/exchange';
+import { FREE_MESSAGES_A_DAY, type Exchange, type Question } from '@/core/aiCoach/exchange';
 import { mayAdviseOnDose } from '@/core/aiCoach/medicines';
 import { fixedReply, fixedReplyTo, type SafetySetting } from '@/core/aiCoach/safety';
 import { adviceOnSigns } from '@/core/aiCoach/urgent';
@@ -46,12 +46,13 @@ function reserve(db: Db, member: UserRow, question: Question, now: Date): Promis
       .execute();
 
     const allowance = await allowanceOf(trx, member, now);
-    if (allowance?.left === 0)
+    if (allowance?.left === 0) {
       throw new Refusal(
         403,
         'daily_limit',
         `You have used today’s ${FREE_MESSAGES_A_DAY} free messages.`,
       );
+    }
     await trx
       .insertInto('aiExchanges')
       .values({
@@ -76,8 +77,9 @@ async function answerByAi(
   recent: Exchange[],
   setting: SafetySetting,
 ): Promise<void> {
-  if (!member.aiConsent)
+  if (!member.aiConsent) {
     throw new Refusal(403, 'ai_consent_needed', 'Turn on the AI coach to ask it this.');
+  }
   await reserve(db, member, { id, text }, now());
   try {
     const week = await weekOf(db, member, localDay(now(), member.timezone));

@@ -1,9 +1,9 @@
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Exchange } from '@/core/aiCoach/exchange';
 import { isReported } from '@/server/aiCoach/reports';
 import type { Db } from '@/server/database/connect';
 import type { Tables } from '@/server/database/tables';
-import { type Page, type PageQuery, toPage } from '@/server/http/paging';
+import { toPage, type Page, type PageQuery } from '@/server/http/paging';
 
 /** Those that have their reply, newest first. */
 export function exchangesOf(

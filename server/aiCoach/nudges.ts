@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { dueNudges, fixedTipFor, type Nudge, NUDGE_TIME } from '@/core/aiCoach/nudge';
+import { dueNudges, fixedTipFor, NUDGE_TIME, type Nudge } from '@/core/aiCoach/nudge';
 import { atLocalTime } from '@/core/time';
 import { isReported } from '@/server/aiCoach/reports';
 import type { Db } from '@/server/database/connect';

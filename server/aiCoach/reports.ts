@@ -1,7 +1,7 @@
-import { type AliasedRawBuilder, sql } from 'kysely';
+import { sql, type AliasedRawBuilder } from 'kysely';
 import type { ReportedReply } from '@/core/aiCoach/exchange';
 import type { Db } from '@/server/database/connect';
-import { type Page, type PageQuery, toPage } from '@/server/http/paging';
+import { toPage, type Page, type PageQuery } from '@/server/http/paging';
 import { notFound } from '@/server/http/refusal';
 
 export function isReported(
@@ -46,8 +46,9 @@ export async function listOpenReports(
     .orderBy('reportedAt')
     .orderBy('id')
     .limit(limit + 1);
-  if (cursor)
+  if (cursor) {
     reports = reports.where(sql<boolean>`(reported_at, id) > (${cursor.at}, ${cursor.id})`);
+  }
   return toPage(await reports.execute(), limit, ({ reportedAt, id }) => ({ at: reportedAt, id }));
 }
 

@@ -11,7 +11,7 @@ import { answerQuestion } from '@/server/aiCoach/answer';
 import { listExchanges } from '@/server/aiCoach/exchanges';
 import { listNudges, markNudgesRead } from '@/server/aiCoach/nudges';
 import { listOpenReports, markReviewed, reportReply } from '@/server/aiCoach/reports';
-import { type Api, doneSchema, idParamsSchema } from '@/server/http/api';
+import { doneSchema, idParamsSchema, type Api } from '@/server/http/api';
 import { pageQuerySchema } from '@/server/http/paging';
 import type { ServerServices } from '@/server/services';
 

@@ -26,8 +26,9 @@ export async function grantPremium(
     startsAt: now.toISOString(),
     endsAt: periodOfDays(lastDay, lastDay, member.timezone).to,
   };
-  if (grant.endsAt <= grant.startsAt)
+  if (grant.endsAt <= grant.startsAt) {
     throw new Refusal(400, 'invalid', 'That date has already passed.');
+  }
   await db.transaction().execute(async (trx) => {
     await endGrant(trx, member.id, now);
     await trx.insertInto('premiumGrants').values(grant).execute();

@@ -1,5 +1,5 @@
 import type { Plan } from '@/core/accounts/user';
-import { type BillingFacts, type Entitlement, entitlementOf } from '@/core/billing/entitlement';
+import { entitlementOf, type BillingFacts, type Entitlement } from '@/core/billing/entitlement';
 import type { Db } from '@/server/database/connect';
 import { Refusal } from '@/server/http/refusal';
 
@@ -29,6 +29,7 @@ export async function requirePremium(
   now: Date,
   reason: string,
 ): Promise<void> {
-  if ((await planOf(db, userId, now)) === 'free')
+  if ((await planOf(db, userId, now)) === 'free') {
     throw new Refusal(403, 'premium_required', reason);
+  }
 }

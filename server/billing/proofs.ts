@@ -1,5 +1,5 @@
 import { entitlementOf } from '@/core/billing/entitlement';
-import { type Purchase, supersedes } from '@/core/billing/purchase';
+import { supersedes, type Purchase } from '@/core/billing/purchase';
 import { lockUser } from '@/server/accounts/users';
 import type { PurchaseVerifier } from '@/server/billing/verifier';
 import type { Db } from '@/server/database/connect';
@@ -11,8 +11,9 @@ export async function verifyProofs(
   proofs: string[],
 ): Promise<Purchase[]> {
   if (proofs.length === 0) return [];
-  if (!verifier)
+  if (!verifier) {
     throw new Refusal(422, 'purchases_unavailable', 'This server does not accept store purchases.');
+  }
 
   const verdicts = await Promise.all(
     [...new Set(proofs)].map((proof) => verifier.verify(proof)),
@@ -20,8 +21,9 @@ export async function verifyProofs(
     throw new Refusal(503, 'store_unreachable', 'The store cannot be reached. Please try again.');
   });
   const purchases = verdicts.filter((purchase) => purchase !== null);
-  if (purchases.length === 0)
+  if (purchases.length === 0) {
     throw new Refusal(422, 'false_proof', 'The store does not recognise that purchase.');
+  }
   return purchases;
 }
 
@@ -65,9 +67,9 @@ export async function storePurchases(
   await db.transaction().execute(async (trx) => {
     await lockUser(trx, userId);
     for (const purchase of purchases) {
-      if (await claimSubscription(trx, userId, purchase.subscriptionId))
+      if (await claimSubscription(trx, userId, purchase.subscriptionId)) {
         await keepNewestWord(trx, userId, purchase);
-      else ofOtherAccounts.push(purchase);
+      } else ofOtherAccounts.push(purchase);
     }
   });
 

@@ -5,7 +5,7 @@ import { findUser } from '@/server/accounts/directory';
 import { endGrant, grantPremium } from '@/server/billing/grants';
 import { readEntitlement } from '@/server/billing/plan';
 import { storePurchases, verifyProofs } from '@/server/billing/proofs';
-import { type Api, doneSchema, idParamsSchema } from '@/server/http/api';
+import { doneSchema, idParamsSchema, type Api } from '@/server/http/api';
 import type { ServerServices } from '@/server/services';
 
 const proofsSchema = z.object({

@@ -1,5 +1,5 @@
 import { hasOpened, JOIN_EARLY_MINUTES, type Room } from '@/core/calls/room';
-import { type Consult, MISSED_AFTER_MINUTES, otherName } from '@/core/consults/consult';
+import { MISSED_AFTER_MINUTES, otherName, type Consult } from '@/core/consults/consult';
 import type { Span } from '@/core/consults/hours';
 import { MINUTE_MS, shiftInstant } from '@/core/time';
 import { findConsult } from '@/server/consults/read';
@@ -61,10 +61,11 @@ export function closingTime({ end }: ScheduledRoom): string {
 export function requireOpenUntil(room: ScheduledRoom, until: string, now: Date): void {
   if (room.whyCalledOff) throw new Refusal(409, 'call_over', room.whyCalledOff);
   if (now.toISOString() >= until) throw new Refusal(409, 'call_over', TIME_IS_UP);
-  if (!hasOpened(room.start, now))
+  if (!hasOpened(room.start, now)) {
     throw new Refusal(
       409,
       'too_early',
       `You can join from ${JOIN_EARLY_MINUTES} minutes before the start.`,
     );
+  }
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { roomSchema } from '@/core/calls/room';
 import { findRoom } from '@/server/calls/rooms';
-import { type Api, idParamsSchema } from '@/server/http/api';
+import { idParamsSchema, type Api } from '@/server/http/api';
 import type { ServerServices } from '@/server/services';
 
 export function callRoutes(api: Api, { db, now, relay }: ServerServices): void {

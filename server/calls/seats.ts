@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Server } from 'socket.io';
-import { type CallEvents, RENEW_SEAT_MS } from '@/core/calls/signals';
+import { RENEW_SEAT_MS, type CallEvents } from '@/core/calls/signals';
 import { shiftInstant } from '@/core/time';
 import type { ScheduledRoom } from '@/server/calls/rooms';
 import type { Seat } from '@/server/calls/tables';
@@ -62,8 +62,9 @@ export function takeSeat(
       .where('roomId', '=', room.id)
       .where('isHost', '=', false)
       .execute();
-    if (!room.isHost && guests.length >= room.seats)
+    if (!room.isHost && guests.length >= room.seats) {
       throw new Refusal(409, 'room_full', 'Every seat is taken. One frees up when someone leaves.');
+    }
 
     const seat = await trx
       .insertInto('callSeats')

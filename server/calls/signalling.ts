@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type Admission, type Signal, signalSchema } from '@/core/calls/signals';
+import { signalSchema, type Admission, type Signal } from '@/core/calls/signals';
 import { CALENDAR } from '@/core/consults/consult';
 import { requireRelay } from '@/server/calls/relay';
 import { closingTime, findRoom, requireOpenUntil } from '@/server/calls/rooms';
@@ -13,7 +13,7 @@ import {
   tellSeat,
 } from '@/server/calls/seats';
 import { notFound, Refusal } from '@/server/http/refusal';
-import { type SocketContext, socketEvent, type SocketFeature } from '@/server/realtime/events';
+import { socketEvent, type SocketContext, type SocketFeature } from '@/server/realtime/events';
 import { announceChange } from '@/server/realtime/rooms';
 
 const seatSchema = z.object({ seatId: z.guid() });
@@ -62,8 +62,9 @@ async function passOn(
   const peer = (await peersOf(db, seat)).find(({ id }) => id === to);
   if (!peer) throw notFound('person');
   // An offer decides which way media flows, so this is what keeps viewers from sending.
-  if ('type' in content && content.type === 'offer' && !seat.isHost)
+  if ('type' in content && content.type === 'offer' && !seat.isHost) {
     throw new Refusal(403, 'forbidden', 'Only the host can start a connection.');
+  }
   tellSeat(io, peer, 'call:signal', { from, content });
 }
 

@@ -1,4 +1,4 @@
-import { type ChallengeRules, REVIEW_ABOVE_STEPS } from '@/core/challenges/challenge';
+import { REVIEW_ABOVE_STEPS, type ChallengeRules } from '@/core/challenges/challenge';
 import { hasEnded, phaseOf } from '@/core/challenges/schedule';
 import { DAY_MS, localDay, shiftInstant } from '@/core/time';
 import { participations } from '@/server/challenges/participations';
@@ -78,12 +78,15 @@ export async function editChallenge(
     const changes = (...fields: (keyof ChallengeRules)[]): boolean =>
       fields.some((field) => before[field] !== rules[field]);
 
-    if (phase !== 'upcoming' && changes('kind', 'start'))
+    if (phase !== 'upcoming' && changes('kind', 'start')) {
       throw fixed('The kind and the first day are fixed once a challenge has begun.');
-    if (hasEnded(phase) && changes('end', 'target', 'deviceOnly'))
+    }
+    if (hasEnded(phase) && changes('end', 'target', 'deviceOnly')) {
       throw fixed('The rules are fixed once a challenge has ended.');
-    if (changes('end') && rules.end < localDay(now, zone))
+    }
+    if (changes('end') && rules.end < localDay(now, zone)) {
       throw fixed('The last day cannot be moved into the past.');
+    }
 
     await trx.updateTable('challenges').set(rules).where('id', '=', id).execute();
     if (changes('kind', 'start')) await restart(trx, { id, ...rules }, now);
@@ -98,8 +101,9 @@ export async function deleteChallenge(db: Db, id: string, zone: string, now: Dat
       .where('challengeId', '=', id)
       .limit(1)
       .executeTakeFirst();
-    if (anyone && phaseOf(challenge, zone, now) !== 'upcoming')
+    if (anyone && phaseOf(challenge, zone, now) !== 'upcoming') {
       throw fixed('A challenge that members have begun cannot be deleted.');
+    }
     await trx.deleteFrom('challenges').where('id', '=', id).execute();
   });
 }

@@ -1,9 +1,9 @@
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import {
+  withRanks,
   type BoardRow,
   type Leaderboard,
   type RowsBefore,
-  withRanks,
 } from '@/core/challenges/leaderboard';
 import type { Db } from '@/server/database/connect';
 import type { Tables } from '@/server/database/tables';

@@ -3,8 +3,8 @@ import type { UserRow } from '@/server/accounts/tables';
 import { lockUser } from '@/server/accounts/users';
 import {
   myParticipation,
-  type Participation,
   participations,
+  type Participation,
 } from '@/server/challenges/participations';
 import { recountSteps } from '@/server/challenges/steps';
 import { ensureProfile } from '@/server/community/profiles';

@@ -15,7 +15,7 @@ import {
   listMyRunningChallenges,
   readChallenge,
 } from '@/server/challenges/read';
-import { type Api, doneSchema, idParamsSchema as params } from '@/server/http/api';
+import { doneSchema, idParamsSchema as params, type Api } from '@/server/http/api';
 import { pageQuerySchema } from '@/server/http/paging';
 import type { ServerServices } from '@/server/services';
 

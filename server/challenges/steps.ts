@@ -2,7 +2,7 @@ import { isFrozen } from '@/core/challenges/schedule';
 import { entriesOfType, type Entry } from '@/core/entries/entry';
 import { stepDayOf, stepsByDay } from '@/core/entries/steps';
 import { eachDay, periodOfDays, shiftDay } from '@/core/time';
-import { type Participation, participations } from '@/server/challenges/participations';
+import { participations, type Participation } from '@/server/challenges/participations';
 import { updateTotal } from '@/server/challenges/totals';
 import type { Db } from '@/server/database/connect';
 import type { EntryChanges } from '@/server/entries/changes';

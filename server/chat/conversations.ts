@@ -1,4 +1,4 @@
-import { type RawBuilder, sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Conversation } from '@/core/chat/message';
 import { planOf } from '@/server/billing/plan';
 import type { Db } from '@/server/database/connect';
@@ -92,15 +92,17 @@ export async function requireWritable(db: Db, { userId, otherId }: Side, now: Da
     .where('memberId', 'in', [userId, otherId])
     .where('coachId', 'in', [userId, otherId])
     .execute();
-  if (assignments.length === 0)
+  if (assignments.length === 0) {
     throw new Refusal(
       403,
       'not_assigned',
       'You no longer work together, so this chat is read-only.',
     );
+  }
 
-  for (const { memberId } of assignments)
+  for (const { memberId } of assignments) {
     if ((await planOf(db, memberId, now)) === 'premium') return;
+  }
 
   throw assignments.some(({ memberId }) => memberId === userId)
     ? new Refusal(403, 'premium_required', 'Writing to a coach needs Premium.')

@@ -1,9 +1,9 @@
-import { type RawBuilder, sql } from 'kysely';
-import { type Message, messageSchema, type NewMessage } from '@/core/chat/message';
+import { sql, type RawBuilder } from 'kysely';
+import { messageSchema, type Message, type NewMessage } from '@/core/chat/message';
 import { photoUrlOf } from '@/core/photos/photo';
 import { requireWritable, type Side } from '@/server/chat/conversations';
 import type { Db } from '@/server/database/connect';
-import { type Page, type PageQuery, toPage } from '@/server/http/paging';
+import { toPage, type Page, type PageQuery } from '@/server/http/paging';
 import { notFound, Refusal } from '@/server/http/refusal';
 
 const COLUMNS = messageSchema.keyof().options;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { conversationSchema, messageSchema } from '@/core/chat/message';
 import { listConversations, sideIn } from '@/server/chat/conversations';
 import { listMessages } from '@/server/chat/messages';
-import { type Api, idParamsSchema } from '@/server/http/api';
+import { idParamsSchema, type Api } from '@/server/http/api';
 import { pageQuerySchema } from '@/server/http/paging';
 import type { ServerServices } from '@/server/services';
 

@@ -29,8 +29,9 @@ export const chatSockets: SocketFeature = {
     'message:read': socketEvent(receiptSchema, async ({ db, io, now, user }, receipt) => {
       const side = await sideIn(db, receipt.conversationId, user.id);
       const read = { ...receipt, readerId: user.id, readAt: now().toISOString() };
-      if (await markRead(db, side, read.upTo, read.readAt))
+      if (await markRead(db, side, read.upTo, read.readAt)) {
         io.to([user.id, side.otherId].map(userRoom)).emit('message:read', read);
+      }
     }),
   },
 };

@@ -1,4 +1,4 @@
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Circle, CircleDetails } from '@/core/circles/circle';
 import type { UserRow } from '@/server/accounts/tables';
 import { ensureProfile } from '@/server/community/profiles';

@@ -4,7 +4,7 @@ import { newPostSchema, postSchema } from '@/core/circles/post';
 import { blockAuthor, listBlocks, unblock } from '@/server/circles/blocks';
 import { listComments, listFeed, readPost } from '@/server/circles/read';
 import { addComment, addPost, deletePost } from '@/server/circles/write';
-import { type Api, doneSchema, idParamsSchema as params } from '@/server/http/api';
+import { doneSchema, idParamsSchema as params, type Api } from '@/server/http/api';
 import { pageQuerySchema as querystring } from '@/server/http/paging';
 import type { ServerServices } from '@/server/services';
 

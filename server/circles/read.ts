@@ -1,11 +1,11 @@
-import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Post } from '@/core/circles/post';
 import type { UserRow } from '@/server/accounts/tables';
 import { enterCircle } from '@/server/circles/circles';
 import type { PostRow } from '@/server/circles/tables';
 import type { Db } from '@/server/database/connect';
 import type { Tables } from '@/server/database/tables';
-import { type Cursor, type Page, type PageQuery, toPage } from '@/server/http/paging';
+import { toPage, type Cursor, type Page, type PageQuery } from '@/server/http/paging';
 import { notFound } from '@/server/http/refusal';
 
 /** The author's id is for the server's own use. A reply's schema leaves it out. */
@@ -78,8 +78,9 @@ export async function listComments(
 ): Promise<Page<Post>> {
   await readPost(db, user, postId);
   let comments = postsSeenBy(db, user).where('parentId', '=', postId);
-  if (cursor)
+  if (cursor) {
     comments = comments.where(sql<boolean>`(created_at, id) > (${cursor.at}, ${cursor.id})`);
+  }
   const rows = await comments
     .orderBy('createdAt')
     .orderBy('id')

@@ -8,7 +8,7 @@ import {
   listCircles,
   readCircle,
 } from '@/server/circles/circles';
-import { type Api, doneSchema, idParamsSchema as params } from '@/server/http/api';
+import { doneSchema, idParamsSchema as params, type Api } from '@/server/http/api';
 import type { ServerServices } from '@/server/services';
 
 export function circleRoutes(api: Api, { db }: ServerServices): void {

@@ -16,8 +16,9 @@ const POSTS_PER_HOUR = 120;
 
 async function checkMayPost(trx: Db, author: UserRow, now: Date): Promise<void> {
   const { termsAcceptedAt } = await ensureProfile(trx, author.id);
-  if (!termsAcceptedAt)
+  if (!termsAcceptedAt) {
     throw new Refusal(403, 'terms_required', 'Accept the community terms before you post.');
+  }
 
   const mutedUntil = await muteEndOf(trx, author.id, now);
   if (mutedUntil) {

@@ -7,7 +7,7 @@ import {
   findApplication,
   listRoster,
 } from '@/server/coaches/applications';
-import { type Api, doneSchema, idParamsSchema } from '@/server/http/api';
+import { doneSchema, idParamsSchema, type Api } from '@/server/http/api';
 import { announceChange } from '@/server/realtime/rooms';
 import type { ServerServices } from '@/server/services';
 

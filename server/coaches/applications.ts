@@ -26,8 +26,9 @@ export async function applyToCoach(
 ): Promise<void> {
   const earlier = await findApplication(db, userId);
   if (earlier?.approval === 'approved') {
-    if (earlier.specialty !== application.specialty)
+    if (earlier.specialty !== application.specialty) {
       throw new Refusal(409, 'approved', 'An approved specialty cannot be changed.');
+    }
     await db
       .updateTable('coachProfiles')
       .set({ bio: application.bio })

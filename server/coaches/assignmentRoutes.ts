@@ -8,7 +8,7 @@ import {
   listCoachesOf,
   listWaitingMembers,
 } from '@/server/coaches/assignments';
-import { type Api, doneSchema, idParamsSchema } from '@/server/http/api';
+import { doneSchema, idParamsSchema, type Api } from '@/server/http/api';
 import { Refusal } from '@/server/http/refusal';
 import { announceChange } from '@/server/realtime/rooms';
 import type { ServerServices } from '@/server/services';
@@ -79,8 +79,9 @@ export function assignmentRoutes(api: Api, { db, now }: ServerServices): void {
     handler: async ({ params }) => {
       const member = await findUser(db, params.id);
       const coach = await findUser(db, params.coachId);
-      if (coach.role === 'member' || coach.id === member.id)
+      if (coach.role === 'member' || coach.id === member.id) {
         throw new Refusal(409, 'not_a_coach', 'Choose another approved coach.');
+      }
       await assignCoach(db, member.id, coach.id, now());
       announceChange(api.io, [member.id, coach.id], 'me');
       return {};

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import type { Db } from '@/server/database/connect';
-import type { MyCoach } from '@/core/coaches/coach';
 import type { Person } from '@/core/accounts/user';
+import type { MyCoach } from '@/core/coaches/coach';
+import type { Db } from '@/server/database/connect';
 import { notFound } from '@/server/http/refusal';
 
 export async function hasCoach(db: Db, memberId: string): Promise<boolean> {

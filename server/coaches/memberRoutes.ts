@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { coachedMemberSchema, MAX_LISTED_FLAGS, memberDetailSchema } from '@/core/coaches/member';
 import { readableMember } from '@/server/coaches/access';
 import { describeMember, listCoachedMembers, markFlagsSeen } from '@/server/coaches/members';
-import { type Api, doneSchema, idParamsSchema } from '@/server/http/api';
+import { doneSchema, idParamsSchema, type Api } from '@/server/http/api';
 import type { ServerServices } from '@/server/services';
 
 export function coachedMemberRoutes(api: Api, { db, now }: ServerServices): void {

@@ -1,5 +1,5 @@
-import { type RawBuilder, sql } from 'kysely';
-import { type CoachedMember, MAX_LISTED_FLAGS, type MemberDetail } from '@/core/coaches/member';
+import { sql, type RawBuilder } from 'kysely';
+import { MAX_LISTED_FLAGS, type CoachedMember, type MemberDetail } from '@/core/coaches/member';
 import { LOW_BELOW_MGDL, VERY_LOW_BELOW_MGDL } from '@/core/glucose/ranges';
 import type { UserRow } from '@/server/accounts/tables';
 import { planOf } from '@/server/billing/plan';

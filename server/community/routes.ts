@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import {
   communityNameSchema,
-  type CommunityProfile,
   communityProfileSchema,
+  type CommunityProfile,
 } from '@/core/community/profile';
 import { chooseName } from '@/server/community/names';
 import { acceptTerms, ensureProfile } from '@/server/community/profiles';

@@ -1,9 +1,9 @@
 import {
   BOOK_AHEAD_HOURS,
-  type Booking,
-  type Consult,
   CONSULT_MINUTES,
   isTooSoonToBook,
+  type Booking,
+  type Consult,
 } from '@/core/consults/consult';
 import { overlap, spanFrom } from '@/core/consults/hours';
 import { freeStarts } from '@/core/consults/slots';
@@ -21,18 +21,21 @@ async function requireFreeSlot(
   { coachId, start }: Booking,
   now: Date,
 ): Promise<void> {
-  if (isTooSoonToBook(start, now))
+  if (isTooSoonToBook(start, now)) {
     throw new Refusal(409, 'too_soon', `Book at least ${BOOK_AHEAD_HOURS} hours ahead.`);
+  }
 
   const [coach] = await listBookableCoaches(trx, { id: coachId });
   if (!coach || coach.id === memberId) throw notFound('coach');
-  if (!freeStarts(coach.hours, coach.timezone, [], now).includes(start))
+  if (!freeStarts(coach.hours, coach.timezone, [], now).includes(start)) {
     throw new Refusal(409, 'not_offered', `${coach.name} does not offer that time. Pick another.`);
+  }
 
   const busy = await listBusyTimes(trx, [memberId, coachId], now);
   const clashes = busy.filter((span) => overlap(span, spanFrom(start, CONSULT_MINUTES)));
-  if (clashes.some(({ userId }) => userId === memberId))
+  if (clashes.some(({ userId }) => userId === memberId)) {
     throw new Refusal(409, 'already_booked', 'You already have a consult at that time.');
+  }
   if (clashes.length > 0) throw new Refusal(409, 'slot_gone', 'That time has gone. Pick another.');
 }
 
@@ -54,8 +57,9 @@ export async function bookConsult(
       .returning('id')
       .executeTakeFirstOrThrow();
     await assignCoach(trx, memberId, coachId, now);
-    if (shareLogs)
+    if (shareLogs) {
       await trx.updateTable('users').set({ sharesLogs: true }).where('id', '=', memberId).execute();
+    }
     const consult = await findConsult(trx, memberId, { id }, now);
     if (!consult) throw notFound('consult');
     return consult;

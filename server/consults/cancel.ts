@@ -1,4 +1,4 @@
-import { cancellingFreesSlot, type Consult, isActive, sideOf } from '@/core/consults/consult';
+import { cancellingFreesSlot, isActive, sideOf, type Consult } from '@/core/consults/consult';
 import { lockUser } from '@/server/accounts/users';
 import { findConsult, listConsults } from '@/server/consults/read';
 import type { Db } from '@/server/database/connect';
@@ -27,8 +27,9 @@ export async function cancelConsult(
 ): Promise<Consult> {
   const consult = await findConsult(db, userId, { id }, now);
   if (!consult) throw notFound('consult');
-  if (consult.state !== 'booked' && consult.state !== 'cancelled')
+  if (consult.state !== 'booked' && consult.state !== 'cancelled') {
     throw new Refusal(409, 'too_late', 'This consult can no longer be cancelled.');
+  }
   await markCancelled(db, consult, userId, !cancellingFreesSlot(consult.start, now));
   return consult;
 }

@@ -18,17 +18,19 @@ export async function publishHours(db: Db, coachId: string, hours: HoursRange[])
   await db.transaction().execute(async (trx) => {
     await lockUser(trx, coachId);
     const [coach] = await listBookableCoaches(trx, { id: coachId });
-    if (!coach)
+    if (!coach) {
       throw new Refusal(
         403,
         'not_approved',
         'Only a coach with an approved specialty can be booked.',
       );
+    }
     await trx.deleteFrom('coachHours').where('coachId', '=', coachId).execute();
-    if (hours.length > 0)
+    if (hours.length > 0) {
       await trx
         .insertInto('coachHours')
         .values(hours.map((range) => ({ ...range, coachId })))
         .execute();
+    }
   });
 }

@@ -1,5 +1,5 @@
 import type { ExpressionOrFactory, SqlBool } from 'kysely';
-import { type Consult, consultState } from '@/core/consults/consult';
+import { consultState, type Consult } from '@/core/consults/consult';
 import { minutesOf } from '@/core/consults/hours';
 import { DAY_MS, shiftInstant } from '@/core/time';
 import type { Db } from '@/server/database/connect';

@@ -11,7 +11,7 @@ import { cancelConsult } from '@/server/consults/cancel';
 import { publishHours, readHours } from '@/server/consults/hours';
 import { listConsults } from '@/server/consults/read';
 import { listOpenings } from '@/server/consults/slots';
-import { type Api, doneSchema, idParamsSchema } from '@/server/http/api';
+import { doneSchema, idParamsSchema, type Api } from '@/server/http/api';
 import { announceChange } from '@/server/realtime/rooms';
 import type { ServerServices } from '@/server/services';
 

@@ -1,6 +1,6 @@
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Coach, Specialty } from '@/core/coaches/coach';
-import { type HoursRange, soonestFirst, type Span } from '@/core/consults/hours';
+import { soonestFirst, type HoursRange, type Span } from '@/core/consults/hours';
 import { freeStarts, type Openings } from '@/core/consults/slots';
 import type { Db } from '@/server/database/connect';
 

@@ -1,4 +1,4 @@
-import { type Migration, Migrator, sql } from 'kysely';
+import { Migrator, sql, type Migration } from 'kysely';
 import type { Db } from '@/server/database/connect';
 import { MIGRATIONS } from '@/server/database/migrations';
 

@@ -4,7 +4,7 @@ import { MAX_BATCH_SIZE } from '@/core/entries/batch';
 import { freeText } from '@/core/text';
 import { connectLink, disconnectLink, findLink, recordSync } from '@/server/devices/links';
 import { removeDeviceRecords } from '@/server/entries/remove';
-import { type Api, doneSchema } from '@/server/http/api';
+import { doneSchema, type Api } from '@/server/http/api';
 import type { ServerServices } from '@/server/services';
 
 export function deviceRoutes(api: Api, { db, now }: ServerServices): void {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { DraftsReply } from '@/core/drafts/capture';
-import { type Draft, draftSchema, isInFuture } from '@/core/entries/entry';
+import { draftSchema, isInFuture, type Draft } from '@/core/entries/entry';
 import { mealValueSchema } from '@/core/entries/values';
 import { photoUrlOf } from '@/core/photos/photo';
 import { readPhrase } from '@/core/phrases/read';
@@ -80,8 +80,9 @@ export async function draftsFromRecording(
   wav: Buffer,
   request: DraftRequest,
 ): Promise<DraftsReply> {
-  if (wav.toString('latin1', 8, 12) !== 'WAVE')
+  if (wav.toString('latin1', 8, 12) !== 'WAVE') {
     throw new Refusal(415, 'not_a_recording', 'That is not a WAV recording.');
+  }
   const transcript = await request.ask(transcriptSchema, (ai, signal) =>
     ai.transcribe(wav, signal),
   );

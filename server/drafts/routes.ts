@@ -5,10 +5,10 @@ import { instantSchema, toInstant, zoneSchema } from '@/core/time';
 import type { UserRow } from '@/server/accounts/tables';
 import { askAiFor } from '@/server/ai/ask';
 import {
-  type DraftRequest,
   draftsFromPhoto,
   draftsFromRecording,
   draftsFromText,
+  type DraftRequest,
 } from '@/server/drafts/drafts';
 import type { Api } from '@/server/http/api';
 import { uploadSchema, withRawBodies } from '@/server/http/uploads';

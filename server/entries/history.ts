@@ -1,12 +1,12 @@
 import { sql } from 'kysely';
 import type { Person } from '@/core/accounts/user';
-import { type EntryType, newestFirst } from '@/core/entries/entry';
+import { newestFirst, type EntryType } from '@/core/entries/entry';
 import type { HistoryItem, SensorDay } from '@/core/entries/history';
 import { IN_RANGE_UP_TO_MGDL, LOW_BELOW_MGDL } from '@/core/glucose/ranges';
 import { localDay, periodOfDays } from '@/core/time';
 import type { Db } from '@/server/database/connect';
 import { entriesOf, newestEntries } from '@/server/entries/read';
-import { type Page, type PageQuery, toPage } from '@/server/http/paging';
+import { toPage, type Page, type PageQuery } from '@/server/http/paging';
 
 /** Hops from each day's newest reading to the one before that day, so it reads only its own page. */
 async function sensorDays(

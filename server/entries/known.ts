@@ -1,4 +1,4 @@
-import { type RawBuilder, sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { ECHO_WITHIN_MS, type MaybeEcho } from '@/core/devices/echoes';
 import type { Entry } from '@/core/entries/entry';
 import { HOUR_MS, toInstant } from '@/core/time';

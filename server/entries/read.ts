@@ -1,14 +1,14 @@
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import {
+  entryTypeSchema,
   type Entry,
   type EntrySource,
   type EntryType,
-  entryTypeSchema,
 } from '@/core/entries/entry';
 import type { Period } from '@/core/time';
 import type { Db } from '@/server/database/connect';
 import type { Tables } from '@/server/database/tables';
-import { type Page, type PageQuery, toPage } from '@/server/http/paging';
+import { toPage, type Page, type PageQuery } from '@/server/http/paging';
 import { notFound } from '@/server/http/refusal';
 
 export type EntryQuery = SelectQueryBuilder<Tables, 'entries', Entry>;

@@ -1,4 +1,4 @@
-import { type RawBuilder, sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { FILE_RECORD_PREFIX } from '@/core/devices/imports';
 import { PART_MARK } from '@/core/devices/records';
 import type { Entry } from '@/core/entries/entry';

@@ -8,7 +8,7 @@ import { listHistory } from '@/server/entries/history';
 import { findEntry, listEntries } from '@/server/entries/read';
 import { deleteEntry } from '@/server/entries/remove';
 import { storeEntries } from '@/server/entries/save';
-import { type Api, doneSchema, idParamsSchema } from '@/server/http/api';
+import { doneSchema, idParamsSchema, type Api } from '@/server/http/api';
 import { pageQuerySchema } from '@/server/http/paging';
 import type { ServerServices } from '@/server/services';
 

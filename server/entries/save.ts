@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { isSameMinute } from 'date-fns/isSameMinute';
 import { FILE_RECORD_PREFIX } from '@/core/devices/imports';
-import { type BatchResult, checkBatch, type Rejection } from '@/core/entries/batch';
+import { checkBatch, type BatchResult, type Rejection } from '@/core/entries/batch';
 import type { Entry } from '@/core/entries/entry';
 import { lockUser } from '@/server/accounts/users';
 import type { Db } from '@/server/database/connect';
@@ -13,8 +13,9 @@ const READ_ONLY_MESSAGE = 'An entry from a device cannot be edited, only deleted
 
 /** A file's readings are compared to the minute, because a spreadsheet drops their seconds. */
 function isSameTime(stored: Entry, sent: Entry): boolean {
-  if (!stored.deviceRecordId?.startsWith(FILE_RECORD_PREFIX))
+  if (!stored.deviceRecordId?.startsWith(FILE_RECORD_PREFIX)) {
     return stored.takenAt === sent.takenAt;
+  }
   return isSameMinute(stored.takenAt, sent.takenAt);
 }
 

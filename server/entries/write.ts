@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { type MaybeEcho, separateEchoes } from '@/core/devices/echoes';
+import { separateEchoes, type MaybeEcho } from '@/core/devices/echoes';
 import type { Entry } from '@/core/entries/entry';
 import type { Db } from '@/server/database/connect';
 import { ENTRY_COLUMNS, findNeighbours, HIDDEN_COLUMNS, ownedBy } from '@/server/entries/known';

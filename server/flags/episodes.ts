@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { type Selectable, sql } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import { entriesOfType, type Entry, type EntryOf } from '@/core/entries/entry';
 import { alertFor, type GlucoseAlert } from '@/core/glucose/alerts';
-import { type Episode, EPISODE_GAP_MS, episodesOf } from '@/core/glucose/episodes';
+import { EPISODE_GAP_MS, episodesOf, type Episode } from '@/core/glucose/episodes';
 import { LOW_BELOW_MGDL, VERY_HIGH_ABOVE_MGDL, VERY_LOW_BELOW_MGDL } from '@/core/glucose/ranges';
 import { DAY_MS, shiftInstant } from '@/core/time';
 import type { Db } from '@/server/database/connect';

@@ -18,8 +18,9 @@ async function requireRoom(
     .where('userId', '=', userId)
     .where('id', '!=', id)
     .executeTakeFirstOrThrow();
-  if (others >= MAX_KEPT)
+  if (others >= MAX_KEPT) {
     throw new Refusal(409, 'too_many', `You can keep ${MAX_KEPT} ${table}. Remove one first.`);
+  }
 }
 
 export async function keepFood(db: Db, userId: string, food: KeptFood): Promise<void> {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { keptFoodSchema, namedMealSchema } from '@/core/foods/food';
 import { keepFood, keepMeal } from '@/server/foods/library';
-import { type Api, doneSchema, idParamsSchema } from '@/server/http/api';
+import { doneSchema, idParamsSchema, type Api } from '@/server/http/api';
 import type { ServerServices } from '@/server/services';
 
 const BY_ID = { params: idParamsSchema, response: { 200: doneSchema } };

@@ -31,8 +31,9 @@ function refusalFor(error: FastifyError, request: FastifyRequest): Refusal {
       `That is too large. The limit is ${describeSize(request.routeOptions.bodyLimit)}.`,
     );
   }
-  if (status < 500)
+  if (status < 500) {
     return new Refusal(status, 'unreadable', `The request could not be read. ${error.message}`);
+  }
   return refusalForFault(error);
 }
 
@@ -68,10 +69,11 @@ export function answerError(
   reply: FastifyReply,
 ): void {
   const { status, code, message } = refusalFor(error, request);
-  if (status >= 500)
+  if (status >= 500) {
     request.log.error(
       { route: request.routeOptions.url, fault: loggable(error) },
       'request failed',
     );
+  }
   reply.status(status).type('application/json').send({ code, message });
 }

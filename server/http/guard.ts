@@ -38,7 +38,8 @@ export function guardRoutes(api: Api, { db, now }: ServerServices): void {
     const { isPublic, roles } = routeOptions.config;
     if (isPublic) return;
     if (!user) throw signedOut();
-    if (roles && !roles.includes(user.role))
+    if (roles && !roles.includes(user.role)) {
       throw new Refusal(403, 'forbidden', 'Your account is not allowed to do that.');
+    }
   });
 }

@@ -25,8 +25,9 @@ export function encryptedTransport({
   TLS_KEY_FILE,
   TLS_PROXY,
 }: Config): ServerOptions {
-  if (!TLS_CERT_FILE || !TLS_KEY_FILE)
+  if (!TLS_CERT_FILE || !TLS_KEY_FILE) {
     return { fastify: { trustProxy: TLS_PROXY }, prepare: refusePlainRequests };
+  }
   const fastify = {
     trustProxy: TLS_PROXY,
     https: { cert: readFileSync(TLS_CERT_FILE), key: readFileSync(TLS_KEY_FILE) },

@@ -25,8 +25,9 @@ export function readStamp(text: string): Stamp | undefined {
   if (SPREADSHEET_DAYS.test(text)) return readDayCount(text);
   const [, date, hours, minutes, seconds = 0, half] = STAMP.exec(text) ?? [];
   let hour = Number(hours);
-  if (!date || hour > (half ? 12 : 23) || Number(minutes) > 59 || Number(seconds) > 59)
+  if (!date || hour > (half ? 12 : 23) || Number(minutes) > 59 || Number(seconds) > 59) {
     return undefined;
+  }
   if (half) hour = (hour % 12) + (half.toLowerCase() === 'p' ? 12 : 0);
   return { date, clockMs: hour * HOUR_MS + Number(minutes) * MINUTE_MS + Number(seconds) * 1000 };
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
-  type DateOrder,
   FILE_RECORD_PREFIX,
+  type DateOrder,
   type ImportReport,
   type SkippedRows,
 } from '@/core/devices/imports';
@@ -12,7 +12,7 @@ import type { Db } from '@/server/database/connect';
 import { storeEntries } from '@/server/entries/save';
 import { settleDateOrder } from '@/server/imports/dates';
 import { findLayout, type Layout } from '@/server/imports/layout';
-import { type FileReading, timeReadings } from '@/server/imports/readings';
+import { timeReadings, type FileReading } from '@/server/imports/readings';
 import { readRows } from '@/server/imports/rows';
 import { countSkips } from '@/server/imports/skips';
 

@@ -51,8 +51,9 @@ function columnsOf(names: string[]): Columns | undefined {
 function explainUnknown(head: string): string {
   if (head.trim() === '') return 'This file is empty.';
   if (head.startsWith('%PDF')) return 'This is a PDF report, not a CSV file.';
-  if (head.startsWith('PK'))
+  if (head.startsWith('PK')) {
     return 'This is a spreadsheet workbook or a ZIP archive, not a CSV file.';
+  }
   if (head.includes('\0')) return 'This file is not CSV text in UTF-8.';
   return 'This file does not have the time and glucose columns of a sensor export, with the unit in their names.';
 }

@@ -3,11 +3,11 @@ import type { DateOrder } from '@/core/devices/imports';
 import { inBatches } from '@/core/entries/batch';
 import type { GlucoseValue } from '@/core/entries/values';
 import { MINUTE_MS } from '@/core/time';
+import { instantsOfWallTime } from '@/core/zones';
 import { readDate } from '@/server/imports/dates';
+import { trackRepeatedHours } from '@/server/imports/repeatedHours';
 import type { ReadingRow } from '@/server/imports/rows';
 import type { Skips } from '@/server/imports/skips';
-import { instantsOfWallTime } from '@/core/zones';
-import { trackRepeatedHours } from '@/server/imports/repeatedHours';
 
 export interface FileReading {
   key: number;

@@ -1,8 +1,8 @@
 import { Readable } from 'node:stream';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import Papa from 'papaparse';
-import { type GlucoseValue, MAX_MGDL, MIN_MGDL } from '@/core/entries/values';
-import { type GlucoseUnit, toMgdl } from '@/core/glucose/units';
+import { MAX_MGDL, MIN_MGDL, type GlucoseValue } from '@/core/entries/values';
+import { toMgdl, type GlucoseUnit } from '@/core/glucose/units';
 import { readDecimal } from '@/core/numbers';
 import { Refusal } from '@/server/http/refusal';
 import { readStamp, type Stamp } from '@/server/imports/dates';

@@ -1,5 +1,5 @@
-import { Logger, parseCronItems, run, type Task } from 'graphile-worker';
 import type { FastifyBaseLogger } from 'fastify';
+import { Logger, parseCronItems, run, type Task } from 'graphile-worker';
 import { createPool } from '@/server/database/connect';
 import { loggable } from '@/server/http/errors';
 import type { Job } from '@/server/jobs/job';

@@ -3,7 +3,7 @@ import { liveSessionSchema, sessionPlanSchema } from '@/core/liveSessions/sessio
 import { requireRelay } from '@/server/calls/relay';
 import { SESSION_ENDED } from '@/server/calls/rooms';
 import { emptyRoom } from '@/server/calls/seats';
-import { type Api, doneSchema, idParamsSchema } from '@/server/http/api';
+import { doneSchema, idParamsSchema, type Api } from '@/server/http/api';
 import { cancelSession, listSessions, scheduleSession } from '@/server/liveSessions/sessions';
 import type { ServerServices } from '@/server/services';
 

@@ -38,8 +38,9 @@ export async function scheduleSession(
 ): Promise<Pick<LiveSession, 'id' | 'roomId'>> {
   const lead = msBetween(now, start);
   // A host who picks "now" needs a moment to finish the form.
-  if (lead < -JOIN_EARLY_MINUTES * MINUTE_MS || lead > MAX_DAYS_AHEAD * DAY_MS)
+  if (lead < -JOIN_EARLY_MINUTES * MINUTE_MS || lead > MAX_DAYS_AHEAD * DAY_MS) {
     throw new Refusal(400, 'invalid', `Pick a start within the next ${MAX_DAYS_AHEAD} days.`);
+  }
 
   const span = spanFrom(start, minutes);
   return db.transaction().execute(async (trx) => {
@@ -50,10 +51,12 @@ export async function scheduleSession(
       .where('hostId', '=', hostId)
       .where('end', '>', now.toISOString())
       .execute();
-    if (planned.length >= MAX_PLANNED)
+    if (planned.length >= MAX_PLANNED) {
       throw new Refusal(409, 'too_many', `You can have ${MAX_PLANNED} sessions planned at once.`);
-    if ((await listBusyTimes(trx, [hostId], now)).some((busy) => overlap(busy, span)))
+    }
+    if ((await listBusyTimes(trx, [hostId], now)).some((busy) => overlap(busy, span))) {
       throw new Refusal(409, 'busy', 'A consult or another session holds that time. Pick another.');
+    }
     return trx
       .insertInto('liveSessions')
       .values({ hostId, title, seats, ...span })

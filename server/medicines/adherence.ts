@@ -1,7 +1,7 @@
 import type { Person } from '@/core/accounts/user';
-import { type Adherence, adherenceOf } from '@/core/medicines/adherence';
+import { adherenceOf, type Adherence } from '@/core/medicines/adherence';
 import { dosesBetween, LATEST_MARK_DAYS } from '@/core/medicines/doses';
-import { DAY_MS, localDay, type Period, shiftInstant } from '@/core/time';
+import { DAY_MS, localDay, shiftInstant, type Period } from '@/core/time';
 import type { Db } from '@/server/database/connect';
 import { entriesInPeriod } from '@/server/entries/read';
 

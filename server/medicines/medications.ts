@@ -1,4 +1,4 @@
-import { type Medication, type MedicationFields, withRegimenOf } from '@/core/medicines/medication';
+import { withRegimenOf, type Medication, type MedicationFields } from '@/core/medicines/medication';
 import { lockUser } from '@/server/accounts/users';
 import type { Db } from '@/server/database/connect';
 import { notFound, Refusal } from '@/server/http/refusal';
@@ -35,12 +35,13 @@ export function saveMedication(
   return db.transaction().execute(async (trx) => {
     const before = await findLocked(trx, userId, id);
     const others = (await listMedications(trx, userId)).filter((other) => other.id !== before?.id);
-    if (others.length >= MAX_MEDICATIONS)
+    if (others.length >= MAX_MEDICATIONS) {
       throw new Refusal(
         409,
         'too_many',
         `You can keep ${MAX_MEDICATIONS} medicines. Remove one first.`,
       );
+    }
 
     const regimens = JSON.stringify(withRegimenOf(fields, before?.regimens ?? [], now));
     const row = { ...fields, regimens, removedAt: null };

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { adherenceSchema } from '@/core/medicines/adherence';
 import { medicationFieldsSchema, medicationSchema } from '@/core/medicines/medication';
 import { memberQuerySchema, readableMember } from '@/server/coaches/access';
-import { type Api, doneSchema, idParamsSchema } from '@/server/http/api';
+import { doneSchema, idParamsSchema, type Api } from '@/server/http/api';
 import { adherenceTrend } from '@/server/medicines/adherence';
 import { listMedications, removeMedication, saveMedication } from '@/server/medicines/medications';
 import type { ServerServices } from '@/server/services';

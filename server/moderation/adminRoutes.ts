@@ -12,7 +12,7 @@ import { reportSchema } from '@/core/moderation/report';
 import type { UserRow } from '@/server/accounts/tables';
 import { findParticipation } from '@/server/challenges/participations';
 import { readPost } from '@/server/circles/read';
-import { type Api, doneSchema, idParamsSchema as params } from '@/server/http/api';
+import { doneSchema, idParamsSchema as params, type Api } from '@/server/http/api';
 import { pageQuerySchema } from '@/server/http/paging';
 import { denyAppeal } from '@/server/moderation/appeals';
 import { readCaseFile } from '@/server/moderation/caseFile';

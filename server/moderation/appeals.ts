@@ -2,7 +2,7 @@ import { SANCTIONS } from '@/core/moderation/decision';
 import { lockUser } from '@/server/accounts/users';
 import type { Db } from '@/server/database/connect';
 import { notFound, Refusal } from '@/server/http/refusal';
-import { findCase, hear, type Moderator, refreshCase } from '@/server/moderation/cases';
+import { findCase, hear, refreshCase, type Moderator } from '@/server/moderation/cases';
 import { logDecision, standingDecisions } from '@/server/moderation/decisions';
 import { tellMember } from '@/server/moderation/enforce';
 

@@ -7,7 +7,7 @@ import type { PostRow } from '@/server/circles/tables';
 import type { Db } from '@/server/database/connect';
 import type { Tables } from '@/server/database/tables';
 import { notFound } from '@/server/http/refusal';
-import { type Hearing, standingDecisions } from '@/server/moderation/decisions';
+import { standingDecisions, type Hearing } from '@/server/moderation/decisions';
 import type { CaseRow, ReportRow } from '@/server/moderation/tables';
 
 export const PRIORITIES = { urgent: 1, ordinary: 2 };

@@ -1,4 +1,4 @@
-import { type Insertable, type SelectQueryBuilder, sql } from 'kysely';
+import { sql, type Insertable, type SelectQueryBuilder } from 'kysely';
 import type { Db } from '@/server/database/connect';
 import type { Tables } from '@/server/database/tables';
 import type { CaseRow, DecisionRow } from '@/server/moderation/tables';

@@ -3,10 +3,10 @@ import type { DecisionAction } from '@/core/moderation/decision';
 import { findParticipation } from '@/server/challenges/participations';
 import { updateTotal } from '@/server/challenges/totals';
 import {
-  type Hearing,
   logDecision,
-  type NewDecision,
   standingIn,
+  type Hearing,
+  type NewDecision,
 } from '@/server/moderation/decisions';
 import { notify } from '@/server/moderation/notices';
 

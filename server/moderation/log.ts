@@ -1,9 +1,9 @@
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { LogEntry } from '@/core/moderation/decision';
 import type { Db } from '@/server/database/connect';
 import type { Tables } from '@/server/database/tables';
-import { type Page, type PageQuery, toPage } from '@/server/http/paging';
+import { toPage, type Page, type PageQuery } from '@/server/http/paging';
 import { IS_REVERSED } from '@/server/moderation/decisions';
 
 /** Newest first. Names are looked up and never stored, so they go when an account does. */
@@ -38,11 +38,12 @@ export function logEntries(db: Db): SelectQueryBuilder<Tables, 'decisions', LogE
 
 export async function listLog(db: Db, { limit, cursor }: PageQuery): Promise<Page<LogEntry>> {
   let entries = logEntries(db).limit(limit + 1);
-  if (cursor)
+  if (cursor) {
     entries = entries.where(
       'position',
       '<',
       sql<number>`(select position from decisions where id = ${cursor.id})`,
     );
+  }
   return toPage(await entries.execute(), limit, ({ decidedAt, id }) => ({ at: decidedAt, id }));
 }

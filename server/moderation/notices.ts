@@ -1,9 +1,9 @@
-import { type Insertable, sql } from 'kysely';
+import { sql, type Insertable } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { ModerationNotice } from '@/core/moderation/notice';
 import type { Db } from '@/server/database/connect';
 import type { Tables } from '@/server/database/tables';
-import { type Page, type PageQuery, toPage } from '@/server/http/paging';
+import { toPage, type Page, type PageQuery } from '@/server/http/paging';
 import { logEntries } from '@/server/moderation/log';
 
 /** A notice shows how its matter stands now, so news of the same matter brings it back unread. */
@@ -39,8 +39,9 @@ export async function listNotices(
       ).as('report'),
     )
     .where('userId', '=', userId);
-  if (cursor)
+  if (cursor) {
     query = query.where(sql<boolean>`(sent_at, notices.id) < (${cursor.at}, ${cursor.id})`);
+  }
   const rows = await query
     .orderBy('sentAt', 'desc')
     .orderBy('notices.id', 'desc')

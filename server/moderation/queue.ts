@@ -1,8 +1,8 @@
-import { type NotNull, sql } from 'kysely';
+import { sql, type NotNull } from 'kysely';
 import type { QueueFilter, QueueItem } from '@/core/moderation/case';
 import type { Reason } from '@/core/moderation/report';
 import type { Db } from '@/server/database/connect';
-import { type Page, type PageQuery, toPage } from '@/server/http/paging';
+import { toPage, type Page, type PageQuery } from '@/server/http/paging';
 import { PRIORITIES } from '@/server/moderation/cases';
 
 /** Self-harm and dangerous advice first, then whatever has waited longest. */
@@ -27,8 +27,9 @@ export async function listQueue(
     .where('waitingSince', 'is not', null)
     .$narrowType<{ waitingSince: NotNull }>();
 
-  if (filter !== 'all')
+  if (filter !== 'all') {
     items = items.where('subject', filter === 'leaderboards' ? '=' : '<>', 'row');
+  }
   if (cursor) {
     const priority = sql`coalesce((select priority from cases where id = ${cursor.id}), ${PRIORITIES.urgent})`;
     items = items.where(

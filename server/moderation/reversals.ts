@@ -3,7 +3,7 @@ import { claimName, ensureProfile } from '@/server/community/profiles';
 import type { Db } from '@/server/database/connect';
 import { notFound, Refusal } from '@/server/http/refusal';
 import { hear, type Moderator } from '@/server/moderation/cases';
-import { type Hearing, logDecision, standingIn } from '@/server/moderation/decisions';
+import { logDecision, standingIn, type Hearing } from '@/server/moderation/decisions';
 import { enforce, tellMember } from '@/server/moderation/enforce';
 import type { DecisionRow } from '@/server/moderation/tables';
 import { setReportState, upheldFromMembers } from '@/server/moderation/verdicts';

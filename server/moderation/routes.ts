@@ -3,7 +3,7 @@ import { appealTextSchema } from '@/core/moderation/decision';
 import { noticeSchema } from '@/core/moderation/notice';
 import { filedReportSchema, postReportSchema, rowReportSchema } from '@/core/moderation/report';
 import { instantSchema } from '@/core/time';
-import { type Api, doneSchema, idParamsSchema as params } from '@/server/http/api';
+import { doneSchema, idParamsSchema as params, type Api } from '@/server/http/api';
 import { pageQuerySchema } from '@/server/http/paging';
 import { appeal } from '@/server/moderation/appeals';
 import { listNotices, markNoticesRead } from '@/server/moderation/notices';

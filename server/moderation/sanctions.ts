@@ -6,7 +6,7 @@ import { ensureProfile, giveNewAlias } from '@/server/community/profiles';
 import type { Db } from '@/server/database/connect';
 import { notFound, Refusal } from '@/server/http/refusal';
 import { hear, type Moderator } from '@/server/moderation/cases';
-import { type Hearing, standingIn } from '@/server/moderation/decisions';
+import { standingIn, type Hearing } from '@/server/moderation/decisions';
 import { impose } from '@/server/moderation/enforce';
 import { judge, reportsIn } from '@/server/moderation/verdicts';
 
@@ -43,8 +43,9 @@ export function applySanction(
     await checkFits(hearing, sanction);
     const day = sanction.action === 'strike' ? sanction.day : null;
     const standing = await standingIn(hearing);
-    if (standing.some((earlier) => earlier.action === sanction.action && earlier.day === day))
+    if (standing.some((earlier) => earlier.action === sanction.action && earlier.day === day)) {
       return;
+    }
 
     const open = await reportsIn(hearing, 'open');
     const answered = open.filter(

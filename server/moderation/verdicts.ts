@@ -4,7 +4,7 @@ import { shiftInstant } from '@/core/time';
 import type { Db } from '@/server/database/connect';
 import { notFound, Refusal } from '@/server/http/refusal';
 import { hear, type Moderator } from '@/server/moderation/cases';
-import { type Hearing, logDecision, standingIn } from '@/server/moderation/decisions';
+import { logDecision, standingIn, type Hearing } from '@/server/moderation/decisions';
 import { impose } from '@/server/moderation/enforce';
 import { notify } from '@/server/moderation/notices';
 import type { ReportRow } from '@/server/moderation/tables';
@@ -100,8 +100,9 @@ export async function judgeReport(
   await hear(db, asFiled.caseId, moderator, async (hearing) => {
     const report = await findReport(hearing.trx, id);
     if (report.state === STATE_AFTER[verdict]) return;
-    if (report.state !== 'open')
+    if (report.state !== 'open') {
       throw new Refusal(409, 'already_decided', `That report was already ${report.state}.`);
+    }
     await judge(hearing, [report], verdict);
   });
   return { ...asFiled, state: STATE_AFTER[verdict] };

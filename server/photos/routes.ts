@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_PHOTO_BYTES, photoUrlOf } from '@/core/photos/photo';
-import { type Api, doneSchema, idParamsSchema } from '@/server/http/api';
+import { doneSchema, idParamsSchema, type Api } from '@/server/http/api';
 import { notFound } from '@/server/http/refusal';
 import { uploadSchema, withRawBodies } from '@/server/http/uploads';
 import { maySeePhoto } from '@/server/photos/access';

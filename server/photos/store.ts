@@ -4,7 +4,7 @@ import { DAY_MS, shiftInstant } from '@/core/time';
 import type { Db } from '@/server/database/connect';
 import type { EntryChanges } from '@/server/entries/changes';
 import { notFound, Refusal } from '@/server/http/refusal';
-import { isOnAnEntry, type PhotoKey, recipientsOf } from '@/server/photos/access';
+import { isOnAnEntry, recipientsOf, type PhotoKey } from '@/server/photos/access';
 
 const MAX_PHOTOS_A_DAY = 200;
 
@@ -21,12 +21,13 @@ export async function storePhoto(
     .where('userId', '=', ownerId)
     .where('createdAt', '>', shiftInstant(now, -DAY_MS))
     .executeTakeFirstOrThrow();
-  if (recent >= MAX_PHOTOS_A_DAY)
+  if (recent >= MAX_PHOTOS_A_DAY) {
     throw new Refusal(
       429,
       'too_many_photos',
       `You can add ${MAX_PHOTOS_A_DAY} photos a day. Try again tomorrow.`,
     );
+  }
 
   await db
     .insertInto('photos')

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Db } from '@/server/database/connect';
-import { type Section, SECTIONS } from '@/server/privacy/sections';
+import { SECTIONS, type Section } from '@/server/privacy/sections';
 
 const PAGE_SIZE = 1000;
 

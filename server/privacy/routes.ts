@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import type { FastifyReply } from 'fastify';
 import { deletionSchema } from '@/core/accounts/deletion';
 import { CALENDAR } from '@/core/consults/consult';
-import { type Api, doneSchema } from '@/server/http/api';
+import { doneSchema, type Api } from '@/server/http/api';
 import { requestDeletion } from '@/server/privacy/deletion';
 import { exportAsCsv } from '@/server/privacy/exportCsv';
 import { exportAsJson } from '@/server/privacy/exportJson';

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { enrollmentSchema } from '@/core/programs/enrollment';
 import { taskSchema } from '@/core/programs/program';
 import { memberQuerySchema, readableMember } from '@/server/coaches/access';
-import { type Api, doneSchema, idParamsSchema } from '@/server/http/api';
+import { doneSchema, idParamsSchema, type Api } from '@/server/http/api';
 import { changeEnrollment, joinProgram, tickTask } from '@/server/programs/enrollments';
 import { listEnrollments } from '@/server/programs/progress';
 import type { ServerServices } from '@/server/services';

@@ -1,5 +1,5 @@
 import type { Person } from '@/core/accounts/user';
-import { type Enrollment, type EnrollmentState, isOngoing } from '@/core/programs/enrollment';
+import { isOngoing, type Enrollment, type EnrollmentState } from '@/core/programs/enrollment';
 import { localDay } from '@/core/time';
 import { lockUser } from '@/server/accounts/users';
 import { requirePremium } from '@/server/billing/plan';
@@ -88,8 +88,9 @@ export async function changeEnrollment(
 ): Promise<void> {
   await db.transaction().execute(async (trx) => {
     const { day, dayCount, programId } = await lockOngoing(trx, member, id, now);
-    if (state === 'completed' && day < dayCount)
+    if (state === 'completed' && day < dayCount) {
       throw new Refusal(409, 'too_early', 'A program can be finished on its last day.');
+    }
     const plan = state === 'active' ? await checkPlan(trx, member.id, programId, now) : {};
     await trx
       .updateTable('enrollments')
@@ -113,11 +114,13 @@ export async function tickTask(
 ): Promise<void> {
   await db.transaction().execute(async (trx) => {
     const enrollment = await lockOngoing(trx, member, id, now);
-    if (enrollment.state === 'paused')
+    if (enrollment.state === 'paused') {
       throw new Refusal(409, 'paused', 'Resume the program first.');
+    }
     const { tasks } = await findProgram(trx, enrollment.programId);
-    if (!tasks.some((task) => task.id === taskId && task.day <= enrollment.day))
+    if (!tasks.some((task) => task.id === taskId && task.day <= enrollment.day)) {
       throw notFound('task');
+    }
 
     const others = enrollment.completedTaskIds.filter((other) => other !== taskId);
     await trx

@@ -17,8 +17,9 @@ export async function programAsSeenBy(
     !program.premium ||
     viewer.role !== 'member' ||
     (await planOf(db, viewer.id, now)) === 'premium'
-  )
+  ) {
     return program;
+  }
 
   const reached =
     (await listEnrollments(db, viewer, now)).find(({ programId }) => programId === id)?.day ?? 1;

@@ -1,6 +1,6 @@
 import type { Person } from '@/core/accounts/user';
 import { entitlementOf, premiumPeriods } from '@/core/billing/entitlement';
-import { type Enrollment, isOngoing, programDay } from '@/core/programs/enrollment';
+import { isOngoing, programDay, type Enrollment } from '@/core/programs/enrollment';
 import { DAYS_A_WEEK } from '@/core/programs/program';
 import { localDay } from '@/core/time';
 import { billingFacts } from '@/server/billing/plan';

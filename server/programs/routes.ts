@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { listedProgramSchema, programDraftSchema, programSchema } from '@/core/programs/program';
 import { memberQuerySchema, readableMember } from '@/server/coaches/access';
-import { type Api, doneSchema, idParamsSchema } from '@/server/http/api';
+import { doneSchema, idParamsSchema, type Api } from '@/server/http/api';
 import { createProgram, listPrograms, updateProgram } from '@/server/programs/catalogue';
 import { dropInvitation, inviteToProgram } from '@/server/programs/invitations';
 import { programAsSeenBy } from '@/server/programs/preview';

@@ -51,8 +51,9 @@ export async function serveConnection(
     payload: unknown,
   ): Promise<Acknowledgement<unknown>> {
     try {
-      if (++eventsThisMinute > EVENTS_PER_MINUTE)
+      if (++eventsThisMinute > EVENTS_PER_MINUTE) {
         throw new Refusal(429, 'too_many_requests', 'Too many requests. Try again in a minute.');
+      }
       const reply = await inTurn(async () =>
         handle({ ...context, user: await userOfSocket(context, socket) }, payload),
       );

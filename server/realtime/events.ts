@@ -26,12 +26,13 @@ export function socketEvent<Payload>(
 ): SocketHandler {
   return async (context, payload) => {
     const parsed = schema.safeParse(payload);
-    if (!parsed.success)
+    if (!parsed.success) {
       throw new Refusal(
         400,
         'invalid',
         parsed.error.issues[0]?.message ?? 'That could not be read.',
       );
+    }
     return handle(context, parsed.data);
   };
 }

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Person } from '@/core/accounts/user';
-import { type Entry, type EntryType, entryTypeSchema } from '@/core/entries/entry';
+import { entryTypeSchema, type Entry, type EntryType } from '@/core/entries/entry';
 import { atLocalTime, localDay, shiftDay } from '@/core/time';
 import type { Db } from '@/server/database/connect';
 import { entriesOf } from '@/server/entries/read';

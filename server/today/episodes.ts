@@ -1,4 +1,4 @@
-import { type Episode, episodesOf } from '@/core/glucose/episodes';
+import { episodesOf, type Episode } from '@/core/glucose/episodes';
 import { DAY_MS, shiftInstant } from '@/core/time';
 import type { Db } from '@/server/database/connect';
 import { deviceLowsAndHighs } from '@/server/flags/episodes';

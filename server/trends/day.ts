@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Person } from '@/core/accounts/user';
 import type { Entry } from '@/core/entries/entry';
-import { type Period, periodOfDays } from '@/core/time';
+import { periodOfDays, type Period } from '@/core/time';
 import type { CurvePoint, DayDetail } from '@/core/trends/day';
 import type { Db } from '@/server/database/connect';
 import { entriesOf } from '@/server/entries/read';
@@ -38,8 +38,9 @@ async function markedEntries(
     .where('type', 'in', ['glucose', 'meal', 'activity', 'medicine'])
     .where('takenAt', '>=', from)
     .where('takenAt', '<', to);
-  if (hasSensor)
+  if (hasSensor) {
     entries = entries.where(sql<boolean>`not (type = 'glucose' and source = 'device')`);
+  }
   return (await entries.orderBy('takenAt').execute()).filter(hasItsOwnTime);
 }
 

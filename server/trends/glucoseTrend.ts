@@ -1,14 +1,14 @@
 import { sql } from 'kysely';
 import type { Person } from '@/core/accounts/user';
 import { glucoseContextSchema } from '@/core/entries/values';
-import { DAY_MS, msBetween, type Period, shiftInstant } from '@/core/time';
+import { DAY_MS, msBetween, shiftInstant, type Period } from '@/core/time';
 import type { ContextMean, GlucoseTrend, Slice } from '@/core/trends/glucose';
 import {
   gmiOf,
-  type Run,
   SENSOR_GAP_MS,
   SENSOR_LEAD_IN_MS,
   sensorUseOf,
+  type Run,
 } from '@/core/trends/sensor';
 import type { Db } from '@/server/database/connect';
 import { glucoseFigures } from '@/server/trends/glucose';

@@ -2,17 +2,17 @@ import { sql } from 'kysely';
 import type { Person } from '@/core/accounts/user';
 import { sleepMinutesByDay } from '@/core/entries/sleep';
 import { countedSteps, stepsByDay } from '@/core/entries/steps';
-import { localDay, type Period, periodOfDays, shiftDay } from '@/core/time';
+import { localDay, periodOfDays, shiftDay, type Period } from '@/core/time';
 import {
   activeMinutesByDay,
   carbsByDay,
-  type DayFigure,
   hba1cPeriodOf,
-  type Indicators,
   lastDayOf,
   totalsByWeek,
   vitalSeriesOf,
   weekStartOf,
+  type DayFigure,
+  type Indicators,
 } from '@/core/trends/indicators';
 import type { Db } from '@/server/database/connect';
 import { entriesInPeriod, entriesOf, newestEntries } from '@/server/entries/read';

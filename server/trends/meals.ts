@@ -1,11 +1,11 @@
-import { type RawBuilder, sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { EntryOf } from '@/core/entries/entry';
 import type { Period } from '@/core/time';
 import {
+  responseOf,
   type AnsweredMeal,
   type MealResponse,
   type MealSurroundings,
-  responseOf,
 } from '@/core/trends/meals';
 import type { Db } from '@/server/database/connect';
 import { entriesOf, type EntryQuery } from '@/server/entries/read';

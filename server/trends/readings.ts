@@ -1,4 +1,4 @@
-import { type RawBuilder, sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Period } from '@/core/time';
 
 /** Goes after `from`. A query of only time, level and source is answered by the index alone. */

@@ -5,7 +5,7 @@ import { indicatorsSchema } from '@/core/trends/indicators';
 import { mealRankingSchema, mealResponseSchema, rankMeals } from '@/core/trends/meals';
 import { doctorReportSchema } from '@/core/trends/report';
 import { memberQuerySchema, readableMember } from '@/server/coaches/access';
-import { type Api, idParamsSchema } from '@/server/http/api';
+import { idParamsSchema, type Api } from '@/server/http/api';
 import type { ServerServices } from '@/server/services';
 import { dayDetail } from '@/server/trends/day';
 import { glucoseTrend } from '@/server/trends/glucoseTrend';

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Person } from '@/core/accounts/user';
 import type { Period } from '@/core/time';
-import { type Slot, SLOT_MINUTES, type TypicalDay } from '@/core/trends/glucose';
+import { SLOT_MINUTES, type Slot, type TypicalDay } from '@/core/trends/glucose';
 import type { Db } from '@/server/database/connect';
 import { readingsIn } from '@/server/trends/readings';
 

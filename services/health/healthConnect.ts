@@ -4,23 +4,23 @@ import {
   getChanges,
   getGrantedPermissions,
   getSdkStatus,
-  type HealthConnectRecordResult,
   initialize,
   openHealthConnectSettings,
   readRecords,
-  type RecordType,
   requestPermission,
   SdkAvailabilityStatus,
+  type HealthConnectRecordResult,
+  type RecordType,
 } from 'react-native-health-connect';
 import {
-  type Access,
   FIRST_SYNC_DAYS,
-  type HealthKind,
   KindRefused,
+  type Access,
+  type HealthKind,
   type RecordPage,
 } from '@/core/devices/records';
 import { readStepTotals, type StepsByDay } from '@/core/devices/stepTotals';
-import { DAY_MS, type Period, shiftInstant } from '@/core/time';
+import { DAY_MS, shiftInstant, type Period } from '@/core/time';
 import { fromChanges, fromRecord } from '@/services/health/healthConnectRecords';
 import type { HealthSource } from '@/services/health/healthSource';
 
@@ -112,8 +112,9 @@ export function healthConnect(now: () => Date, phoneZone: () => string): HealthS
       const recordType = RECORD_TYPES[kind];
       await initialize();
       const granted = await getGrantedPermissions();
-      if (!granted.some((permission) => permission.recordType === recordType))
+      if (!granted.some((permission) => permission.recordType === recordType)) {
         throw new KindRefused();
+      }
 
       if (kind === 'steps') return readStepTotals(since, stepsIn, now(), phoneZone());
       if (since) return readOn(recordType, JSON.parse(since));

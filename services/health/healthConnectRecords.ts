@@ -3,7 +3,7 @@ import type {
   HealthConnectRecordResult,
   RecordResult,
 } from 'react-native-health-connect';
-import { type DeviceRecord, PART_MARK, type RecordPage } from '@/core/devices/records';
+import { PART_MARK, type DeviceRecord, type RecordPage } from '@/core/devices/records';
 import type { Draft } from '@/core/entries/entry';
 import type { GlucoseContext, SleepValue, VitalValue } from '@/core/entries/values';
 import { MINUTE_MS, msBetween, toInstant } from '@/core/time';

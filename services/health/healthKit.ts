@@ -9,14 +9,14 @@ import {
 } from '@kingstinct/react-native-healthkit';
 import { openURL } from 'expo-linking';
 import {
-  type DeviceRecord,
   FIRST_SYNC_DAYS,
+  type DeviceRecord,
   type HealthKind,
   type RecordPage,
 } from '@/core/devices/records';
 import { readStepTotals, type StepsByDay } from '@/core/devices/stepTotals';
 import { MAX_BATCH_SIZE } from '@/core/entries/batch';
-import { DAY_MS, type Period, shiftInstant } from '@/core/time';
+import { DAY_MS, shiftInstant, type Period } from '@/core/time';
 import {
   DIASTOLIC,
   fromBloodPressure,

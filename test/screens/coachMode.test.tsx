@@ -1,8 +1,8 @@
+import { userRoom } from '@/server/realtime/rooms';
 import { glucose, weight } from '@/test/support/entries';
 import { eventually, expectToSee, fill, tap, toggle, waitUntilGone } from '@/test/support/gestures';
 import { setUpPhone } from '@/test/support/phone';
 import { setUpServer } from '@/test/support/server';
-import { userRoom } from '@/server/realtime/rooms';
 
 const server = setUpServer();
 const phone = setUpPhone(server);

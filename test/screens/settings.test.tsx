@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+import { createClient } from '@/test/support/client';
 import { clock } from '@/test/support/clock';
 import { glucose, walk } from '@/test/support/entries';
 import { eventually, expectToSee, fill, tap, toggle, waitUntilGone } from '@/test/support/gestures';
 import { setUpPhone } from '@/test/support/phone';
 import { setUpServer } from '@/test/support/server';
-import { createClient } from '@/test/support/client';
 
 const server = setUpServer();
 const phone = setUpPhone(server);

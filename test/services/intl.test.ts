@@ -11,8 +11,9 @@ beforeAll(async () => {
     'Segmenter',
     'DisplayNames',
     'supportedValuesOf',
-  ])
+  ]) {
     delete Intl[missing];
+  }
   delete Intl.NumberFormat.prototype.formatToParts;
   await import('@/services/intl');
 });

@@ -16,7 +16,8 @@ export function launchChromium(args = []) {
     NAMES.map((name) => join(folder, name)),
   );
   const executablePath = process.env.CHROMIUM ?? onPath.find(existsSync);
-  if (!executablePath)
+  if (!executablePath) {
     throw new Error('Put Chromium on your PATH, or set CHROMIUM to its program.');
+  }
   return chromium.launch({ executablePath, args: [...STAY_LOCAL, ...args] });
 }

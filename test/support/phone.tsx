@@ -5,17 +5,17 @@ import { ExpoRoot, router, usePathname } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { TextInput, View } from 'react-native';
 import { ServicesContext } from '@/context/services';
+import { emptyHealthSource } from '@/dev/standIns/healthSource';
+import { storedMediaFolderOf } from '@/dev/standIns/mediaFiles';
+import { createFakePush } from '@/dev/standIns/push';
+import { startSilentRecording } from '@/dev/standIns/recorder';
 import { plainSecrets } from '@/dev/standIns/secrets';
+import { createTestStore } from '@/test/support/billing';
 import { clock } from '@/test/support/clock';
+import { createFakeCalling } from '@/test/support/fakeCalling';
 import { tap, waitUntilGone } from '@/test/support/gestures';
 import { startLink } from '@/test/support/link';
 import { setRadio } from '@/test/support/radio';
-import { createTestStore } from '@/test/support/billing';
-import { createFakePush } from '@/dev/standIns/push';
-import { emptyHealthSource } from '@/dev/standIns/healthSource';
-import { createFakeCalling } from '@/test/support/fakeCalling';
-import { startSilentRecording } from '@/dev/standIns/recorder';
-import { storedMediaFolderOf } from '@/dev/standIns/mediaFiles';
 
 process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 

@@ -1,13 +1,13 @@
 import { execSync } from 'node:child_process';
-import { createEmptyDatabase } from '@/test/support/database';
-import { peopleOf } from '@/test/support/people';
-import { freePort, startNode } from '@/test/support/processes';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { globalAgent } from 'node:https';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { generate } from 'selfsigned';
 import { startIdentityProvider } from '@/dev/identityProvider';
+import { createEmptyDatabase } from '@/test/support/database';
+import { peopleOf } from '@/test/support/people';
+import { freePort, startNode } from '@/test/support/processes';
 
 /** Makes a certificate for loopback, which this process then trusts. */
 async function writeCertificate(folder) {

@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
 import { DEV_ISSUER } from '@/dev/logins';
+import { serverStandIns } from '@/dev/serverStandIns';
 import { buildServer } from '@/server/app';
 import { clock, NOW } from '@/test/support/clock';
 import { createTestDatabase } from '@/test/support/database';
-import { peopleOf } from '@/test/support/people';
 import { createFakeAi } from '@/test/support/fakeAi';
-import { serverStandIns } from '@/dev/serverStandIns';
+import { peopleOf } from '@/test/support/people';
 
 /** Takes a login's name as its ID token. The real checks have tests of their own. */
 const trustingIdentity = {

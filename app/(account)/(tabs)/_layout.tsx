@@ -1,9 +1,9 @@
 import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
+import { useUnreadCount } from '@/api/chat';
 import { useMe } from '@/api/me';
 import { TabBar } from '@/components/navigation/TabBar';
-import { useUnreadCount } from '@/api/chat';
 
 export default function TabsLayout(): ReactNode {
   const unread = useUnreadCount();

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ChallengeList } from '@/components/challenges/ChallengeList';
 import { CircleList } from '@/components/circles/CircleList';
 import { UnreadUpdates } from '@/components/community/notices';

@@ -1,25 +1,25 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useMe } from '@/api/me';
+import { TodayNudge } from '@/components/aiCoach/TodayNudge';
+import { RecentEpisodes } from '@/components/alerts/RecentEpisodes';
+import { ActiveChallenges } from '@/components/challenges/ActiveChallenges';
+import { NewCoachNotices } from '@/components/coaches/NewCoachNotices';
+import { UnreadUpdates } from '@/components/community/notices';
+import { ConsultNotices } from '@/components/consults/ConsultNotices';
+import { SyncProgress } from '@/components/devices/SyncProgress';
+import { WaitingCaptures } from '@/components/drafts/WaitingCaptures';
+import { DosesToday } from '@/components/medicines/DosesToday';
 import { TabScreen } from '@/components/navigation/TabScreen';
+import { TodaysTasks } from '@/components/programs/TodaysTasks';
+import { LoggingNotice } from '@/components/reminders/LoggingNotice';
+import { ZoneOffer } from '@/components/settings/ZoneOffer';
 import { Figures } from '@/components/today/Figures';
 import { OutboxNotice } from '@/components/today/OutboxNotice';
 import { QuickLogBar } from '@/components/today/QuickLogBar';
 import { Button } from '@/components/ui/Button';
 import { useLocalDay } from '@/context/clock';
 import { formatDay } from '@/core/wording';
-import { TodaysTasks } from '@/components/programs/TodaysTasks';
-import { NewCoachNotices } from '@/components/coaches/NewCoachNotices';
-import { ZoneOffer } from '@/components/settings/ZoneOffer';
-import { SyncProgress } from '@/components/devices/SyncProgress';
-import { ConsultNotices } from '@/components/consults/ConsultNotices';
-import { LoggingNotice } from '@/components/reminders/LoggingNotice';
-import { WaitingCaptures } from '@/components/drafts/WaitingCaptures';
-import { RecentEpisodes } from '@/components/alerts/RecentEpisodes';
-import { DosesToday } from '@/components/medicines/DosesToday';
-import { TodayNudge } from '@/components/aiCoach/TodayNudge';
-import { ActiveChallenges } from '@/components/challenges/ActiveChallenges';
-import { UnreadUpdates } from '@/components/community/notices';
 
 export default function TodayRoute(): ReactNode {
   const today = useLocalDay(useMe().timezone);

@@ -2,16 +2,16 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useMe } from '@/api/me';
 import { PlanCard } from '@/components/billing/PlanCard';
+import { Badges } from '@/components/challenges/Badges';
+import { CommunityProfileRow } from '@/components/community/rows';
+import { DevicesRow } from '@/components/devices/DevicesRow';
+import { LOOKS } from '@/components/entries/looks';
 import { TabScreen } from '@/components/navigation/TabScreen';
+import { ReminderBanner } from '@/components/reminders/ReminderBanner';
 import { IdentityCard } from '@/components/settings/IdentityCard';
 import { SignOutRow } from '@/components/settings/SignOutRow';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { ReminderBanner } from '@/components/reminders/ReminderBanner';
-import { Badges } from '@/components/challenges/Badges';
-import { DevicesRow } from '@/components/devices/DevicesRow';
-import { CommunityProfileRow } from '@/components/community/rows';
-import { LOOKS } from '@/components/entries/looks';
 
 const open = (path: string) => (): void => router.push(path);
 

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWaitingMembers } from '@/api/coaches';
 import { PeopleSearch } from '@/components/accounts/PeopleSearch';
 import { AssignSheet } from '@/components/coaches/AssignSheet';

@@ -1,11 +1,11 @@
 import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useMe } from '@/api/me';
-import { Card } from '@/components/ui/Card';
-import { Screen } from '@/components/ui/Screen';
-import { ListRow } from '@/components/ui/ListRow';
-import { CommunityAdminRows } from '@/components/community/rows';
 import { ReportedRepliesRow } from '@/components/aiCoach/ReportedReplies';
+import { CommunityAdminRows } from '@/components/community/rows';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
 
 export default function AdminRoute(): ReactNode {
   if (useMe().role !== 'admin') return <Redirect href="/" />;

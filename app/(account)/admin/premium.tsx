@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { PeopleSearch } from '@/components/accounts/PeopleSearch';
 import { GrantSheet } from '@/components/billing/GrantSheet';
 import { Screen } from '@/components/ui/Screen';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { EntryForm } from '@/components/entries/EntryForm';
 import { useLogEntry } from '@/components/entries/useLogEntry';
 import { entryTypeSchema } from '@/core/entries/entry';

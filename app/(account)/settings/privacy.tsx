@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { LocationSwitch } from '@/components/challenges/LocationSwitch';
 import { CoachAccess } from '@/components/settings/CoachAccess';
 import { ProfileSwitch } from '@/components/settings/ProfileSwitch';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
-import { LocationSwitch } from '@/components/challenges/LocationSwitch';
 
 export default function PrivacyRoute(): ReactNode {
   return (

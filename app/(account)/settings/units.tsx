@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useMe, useUpdateProfile } from '@/api/me';
 import { ZoneOffer } from '@/components/settings/ZoneOffer';
 import { ZoneSheet } from '@/components/settings/ZoneSheet';

@@ -1,13 +1,13 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
 import {
-  type Drawing,
-  type Frame,
   frameOf,
   gridOf,
   LABEL_SIZE,
   labelsOf,
+  type Drawing,
+  type Frame,
   type Shape,
 } from '@/components/trends/charts/drawing';
 import { Readout, type Stop } from '@/components/trends/charts/Readout';

@@ -1,5 +1,5 @@
-import { type ReactNode, useRef, useState } from 'react';
-import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import type { Frame, Point } from '@/components/trends/charts/drawing';
 import { Text } from '@/components/ui/Text';
 import { BAR_TEXT_SCALE, radii, sizes, space } from '@/constants/theme';

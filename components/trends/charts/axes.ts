@@ -1,7 +1,7 @@
 import { IN_RANGE_UP_TO_MGDL, LOW_BELOW_MGDL, VERY_HIGH_ABOVE_MGDL } from '@/core/glucose/ranges';
 import { glucoseNumber, type GlucoseUnit } from '@/core/glucose/units';
 import { roundTo } from '@/core/numbers';
-import { atLocalTime, daysOfPeriod, type Period, periodOfDays } from '@/core/time';
+import { atLocalTime, daysOfPeriod, periodOfDays, type Period } from '@/core/time';
 import { WEEK_DAYS } from '@/core/trends/indicators';
 import { formatDay } from '@/core/wording';
 

@@ -1,5 +1,5 @@
 import type { Axis } from '@/components/trends/charts/axes';
-import { sizes, space, type Theme, typeScale } from '@/constants/theme';
+import { sizes, space, typeScale, type Theme } from '@/constants/theme';
 
 export const LINE_WIDTH = 2;
 export const DOT_RADIUS = 3.5;

@@ -9,12 +9,12 @@ import {
   boxPath,
   DOT_RADIUS,
   dotsPath,
+  linePath,
+  SMALL_DOT_RADIUS,
   type Drawing,
   type Frame,
-  linePath,
   type Point,
   type Shape,
-  SMALL_DOT_RADIUS,
 } from '@/components/trends/charts/drawing';
 import { opacities, type Theme } from '@/constants/theme';
 import type { Person } from '@/core/accounts/user';
@@ -22,7 +22,7 @@ import { entriesOfType } from '@/core/entries/entry';
 import { IN_RANGE_UP_TO_MGDL, LOW_BELOW_MGDL, rangeOf } from '@/core/glucose/ranges';
 import { HOUR_MS, type Period } from '@/core/time';
 import type { CurvePoint, DayDetail } from '@/core/trends/day';
-import { type GlucoseTrend, type Slot, SLOT_MINUTES } from '@/core/trends/glucose';
+import { SLOT_MINUTES, type GlucoseTrend, type Slot } from '@/core/trends/glucose';
 import { SENSOR_GAP_MS } from '@/core/trends/sensor';
 import { groupedBy, unbroken } from '@/core/trends/series';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { type LayoutRectangle, View } from 'react-native';
-import { BarChart, type CartesianChartTheme, LineChart } from 'react-native-chart-kit/v2';
-import { type Frame, LINE_WIDTH, type Trace } from '@/components/trends/charts/drawing';
+import { View, type LayoutRectangle } from 'react-native';
+import { BarChart, LineChart, type CartesianChartTheme } from 'react-native-chart-kit/v2';
+import { LINE_WIDTH, type Frame, type Trace } from '@/components/trends/charts/drawing';
 import { space } from '@/constants/theme';
 
 // chart-kit labels only where there is data, so it draws the series and `Plot` draws the axes.

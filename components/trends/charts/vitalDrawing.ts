@@ -2,8 +2,8 @@ import { numberAxis, periodAxis } from '@/components/trends/charts/axes';
 import {
   DOT_RADIUS,
   dotsPath,
-  type Drawing,
   SMALL_DOT_RADIUS,
+  type Drawing,
 } from '@/components/trends/charts/drawing';
 import type { Period } from '@/core/time';
 import type { Measurement } from '@/core/trends/indicators';

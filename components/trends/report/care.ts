@@ -1,7 +1,7 @@
 import { LOOKS } from '@/components/entries/looks';
 import { vitalDrawing } from '@/components/trends/charts/vitalDrawing';
 import { printedChart } from '@/components/trends/report/chart';
-import { html, type Html, note, section, table } from '@/components/trends/report/html';
+import { html, note, section, table, type Html } from '@/components/trends/report/html';
 import { PAPER } from '@/components/trends/report/styles';
 import type { Person } from '@/core/accounts/user';
 import { VITAL_LABELS, VITAL_UNITS } from '@/core/entries/describe';

@@ -1,11 +1,11 @@
 import {
-  type Drawing,
   frameOf,
   gridOf,
   LABEL_SIZE,
   labelsOf,
   LINE_WIDTH,
   linePath,
+  type Drawing,
   type Shape,
 } from '@/components/trends/charts/drawing';
 import { html, type Html } from '@/components/trends/report/html';

@@ -1,12 +1,12 @@
 import { periodDrawing, typicalDayDrawing } from '@/components/trends/charts/glucoseDrawings';
 import { printedChart } from '@/components/trends/report/chart';
 import {
-  type Content,
   html,
-  type Html,
   note,
   section,
   table,
+  type Content,
+  type Html,
 } from '@/components/trends/report/html';
 import { PAPER } from '@/components/trends/report/styles';
 import type { Person } from '@/core/accounts/user';
@@ -18,10 +18,10 @@ import {
   hasTargets,
   limitsOf,
   rangeRowsOf,
-  type Target,
   TARGETS_NOTE,
+  type Target,
 } from '@/core/trends/describeRanges';
-import { type GlucoseTrend, showsTypicalDay, type Slot } from '@/core/trends/glucose';
+import { showsTypicalDay, type GlucoseTrend, type Slot } from '@/core/trends/glucose';
 import type { Lows } from '@/core/trends/report';
 import { GMI_DAYS, GMI_WEAR_PERCENT } from '@/core/trends/sensor';
 import { formatDuration, plural } from '@/core/wording';

@@ -6,7 +6,7 @@ import {
   rangesSection,
   typicalDaySection,
 } from '@/components/trends/report/glucose';
-import { type Content, html, type Html, note } from '@/components/trends/report/html';
+import { html, note, type Content, type Html } from '@/components/trends/report/html';
 import { STYLES } from '@/components/trends/report/styles';
 import { describeConditions, type Person } from '@/core/accounts/user';
 import { daysOfPeriod, localDay, type Period } from '@/core/time';

@@ -1,5 +1,5 @@
-import { startIdentityProvider } from '@/dev/identityProvider';
 import { DAY_MS } from '@/core/time';
+import { startIdentityProvider } from '@/dev/identityProvider';
 import { openIdProvider } from '@/server/accounts/identity';
 import { createClient } from '@/test/support/client';
 import { clock } from '@/test/support/clock';

@@ -47,8 +47,9 @@ test('London and New York get the same instant in a week when only one has chang
   await book(member, coach, '2027-03-19T10:00:00-04:00');
 
   expect(starts).toEqual(['2027-03-12T14:00:00.000Z', '2027-03-19T14:00:00.000Z']);
-  for (const person of [member, coach])
+  for (const person of [member, coach]) {
     expect(await consultsOf(person)).toMatchObject([{ start: starts[1], minutes: 30 }]);
+  }
 });
 
 test('slots begin two hours ahead, and leave out what is booked', async () => {

@@ -1,6 +1,6 @@
+import { photoIdOf } from '@/core/photos/photo';
 import { SILENT_WAV_BASE64 } from '@/dev/standIns/recorder';
 import { jpeg, upload } from '@/test/support/photos';
-import { photoIdOf } from '@/core/photos/photo';
 import { setUpServer } from '@/test/support/server';
 
 const typed = (member, text, fields) => member.post('/v1/drafts/text', { text, ...fields });

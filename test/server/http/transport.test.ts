@@ -1,5 +1,5 @@
-import { secureApiUrl } from '@/services/apiUrl';
 import { encryptedTransport } from '@/server/http/transport';
+import { secureApiUrl } from '@/services/apiUrl';
 import { setUpServer } from '@/test/support/server';
 import { openSocket } from '@/test/support/sockets';
 

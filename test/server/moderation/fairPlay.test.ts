@@ -161,8 +161,9 @@ test('reporting a total twice makes one report', async () => {
 test('three upheld reports of a row mute nobody', async () => {
   const { challenge, admin, member } = await underReview(100);
 
-  for (const reporter of await challenge.walkers([1, 2, 3]))
+  for (const reporter of await challenge.walkers([1, 2, 3])) {
     await admin.uphold(await ok(reportRow(reporter, member, 'total')));
+  }
 
   expect((await member.profile()).mutedUntil).toBeNull();
 });

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { purgeJob } from '@/server/privacy/purge';
 import { startSession } from '@/server/accounts/sessions';
+import { purgeJob } from '@/server/privacy/purge';
 import { reportStore, subscribe } from '@/test/support/billing';
 import { createClient } from '@/test/support/client';
 import { clock } from '@/test/support/clock';

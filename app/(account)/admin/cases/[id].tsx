@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useCaseFile } from '@/api/moderation';
-import { LoadedScreen } from '@/components/ui/LoadedScreen';
 import { CaseScreen } from '@/components/moderation/CaseScreen';
+import { LoadedScreen } from '@/components/ui/LoadedScreen';
 
 export default function CaseRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

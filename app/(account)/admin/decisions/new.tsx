@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { type SanctionParams, SanctionTask } from '@/components/moderation/SanctionTask';
+import { SanctionTask, type SanctionParams } from '@/components/moderation/SanctionTask';
 
 export default function SanctionRoute(): ReactNode {
   return <SanctionTask {...useLocalSearchParams<SanctionParams>()} />;

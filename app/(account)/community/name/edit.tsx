@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useChooseName, useCommunityProfile } from '@/api/community';
-import { LoadedScreen } from '@/components/ui/LoadedScreen';
 import { TextTask } from '@/components/community/TextTask';
+import { LoadedScreen } from '@/components/ui/LoadedScreen';
 import { Text } from '@/components/ui/Text';
 import { communityNameSchema } from '@/core/community/profile';
 

@@ -1,5 +1,5 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useMedications } from '@/api/medicines';
 import { MedicationEditor } from '@/components/medicines/MedicationEditor';
 

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { MemberSummary } from '@/components/coaches/MemberSummary';
 import { OpenFlags } from '@/components/coaches/OpenFlags';
 import { WithMember } from '@/components/coaches/WithPerson';

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { type ReconsiderParams, ReconsiderTask } from '@/components/moderation/ReconsiderTask';
+import { ReconsiderTask, type ReconsiderParams } from '@/components/moderation/ReconsiderTask';
 
 export default function ReconsiderRoute(): ReactNode {
   return <ReconsiderTask {...useLocalSearchParams<ReconsiderParams>()} />;
