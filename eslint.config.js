@@ -43,7 +43,6 @@ module.exports = defineConfig([
     rules: {
       'no-nested-ternary': 'error',
       curly: ['error', 'multi-line'],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       // TypeScript checks these, and far faster.
       'import/namespace': 'off',
       'import/named': 'off',

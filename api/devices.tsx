@@ -77,7 +77,7 @@ export function DeviceSyncProvider({ children }: { children: ReactNode }): React
 
 function refreshAfterSync(queryClient: QueryClient): void {
   for (const queryKey of [ENTRIES_KEY, DEVICES_KEY]) {
-    void queryClient.invalidateQueries({ queryKey });
+    void refreshReads(queryClient, queryKey);
   }
 }
 
