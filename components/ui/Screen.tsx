@@ -1,13 +1,20 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/components/navigation/goBack';
 import { IconButton } from '@/components/ui/Button';
-import { Column, Row } from '@/components/ui/layout';
+import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { BAR_TEXT_SCALE, sizes, space } from '@/constants/theme';
 import { themedStyles } from '@/context/appearance';
+
+/** For the rest of the field, and its error. */
+const ROOM_UNDER_CARET = sizes.button;
 
 export interface ScreenProps {
   title: string;
@@ -24,6 +31,43 @@ export interface ScreenProps {
   children: ReactNode;
 }
 
+type BodyProps = Pick<ScreenProps, 'footer' | 'children'>;
+
+/** The footer rides on the keyboard, and the focused field is scrolled clear of both. */
+function ScrollingBody({ footer, children }: BodyProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + ROOM_UNDER_CARET}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView
+        offset={{ opened: insets.bottom }}
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      >
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </KeyboardStickyView>
+    </>
+  );
+}
+
+/** The list shrinks to make room for the keyboard. */
+function ListBody({ footer, children }: BodyProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fills}>
+      <View style={styles.fills}>{children}</View>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </KeyboardAvoidingView>
+  );
+}
+
 /** The frame of every screen that is not a tab. */
 export function Screen({
   title,
@@ -37,6 +81,7 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const Body = scrolls ? ScrollingBody : ListBody;
   return (
     <View style={[styles.page, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <Row gap="xs" style={[styles.header, leave === 'none' && styles.bareHeader]}>
@@ -59,20 +104,7 @@ export function Screen({
         </View>
         {accessory}
       </Row>
-      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fills}>
-        {scrolls ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={styles.fills}>{children}</View>
-        )}
-        {footer ? (
-          <Column gap="sm" style={styles.footer}>
-            {footer}
-          </Column>
-        ) : null}
-      </KeyboardAvoidingView>
+      <Body footer={footer}>{children}</Body>
     </View>
   );
 }
@@ -84,6 +116,8 @@ const useStyles = themedStyles(({ colors }) => ({
   bareHeader: { paddingHorizontal: space.md },
   content: { gap: space.md, padding: space.md, paddingTop: space.sm },
   footer: {
+    gap: space.sm,
+    backgroundColor: colors.page,
     paddingHorizontal: space.md,
     paddingVertical: space.sm + space.xs,
     borderTopWidth: sizes.line,
