@@ -47,10 +47,11 @@ export function FormScreen<Typed extends FieldValues, Valid>({
 
   return (
     <FormProvider {...form}>
-      <Screen {...screen} leave="close" footer={footer}>
-        {children}
-      </Screen>
-      <DiscardGuard hasChanges={isDirty && !isSubmitting && !isSubmitSuccessful} />
+      <DiscardGuard hasChanges={isDirty && !isSubmitting && !isSubmitSuccessful}>
+        <Screen {...screen} leave="close" footer={footer}>
+          {children}
+        </Screen>
+      </DiscardGuard>
     </FormProvider>
   );
 }

@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
-import { useForm, useFormContext, useWatch } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useRemoveMedication, useSaveMedication } from '@/api/medicines';
+import { useLeaveUnasked } from '@/components/forms/DiscardGuard';
 import {
   ChoiceField,
   ClockTimesField,
@@ -12,10 +13,9 @@ import {
 } from '@/components/forms/fields';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { goBack } from '@/components/navigation/goBack';
-import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { DeleteButton } from '@/components/ui/DeleteButton';
 import { OfflineNotice } from '@/components/ui/Notice';
-import { ConfirmSheet } from '@/components/ui/Sheet';
 import { useShowToast } from '@/context/toasts';
 import {
   FREQUENCY_LABELS,
@@ -36,40 +36,17 @@ const NEW_MEDICATION: MedicationFields = {
 };
 
 function RemoveButton({ medication }: { medication: Medication }): ReactNode {
-  const { reset } = useFormContext();
   const removal = useRemoveMedication(medication.id);
-  const [isAsking, setIsAsking] = useState(false);
-
-  function remove(): void {
-    // Or leaving would ask about unsaved changes to a medicine that is gone.
-    reset();
-    removal.mutate(undefined, {
-      onSuccess: () => {
-        setIsAsking(false);
-        goBack();
-      },
-    });
-  }
-
+  const leave = useLeaveUnasked();
   return (
-    <>
-      <IconButton
-        icon="trash-outline"
-        tone="danger"
-        label="Remove medicine"
-        onPress={() => setIsAsking(true)}
-      />
-      {isAsking && (
-        <ConfirmSheet
-          title={`Remove ${medication.name}?`}
-          text="Its reminders stop. Past doses stay in your history and trends."
-          confirm={{ label: 'Remove', onPress: remove }}
-          isBusy={removal.isPending}
-          error={removal.error}
-          onClose={() => setIsAsking(false)}
-        />
-      )}
-    </>
+    <DeleteButton
+      label="Remove medicine"
+      title={`Remove ${medication.name}?`}
+      text="Its reminders stop. Past doses stay in your history and trends."
+      confirmLabel="Remove"
+      write={removal}
+      onDone={leave}
+    />
   );
 }
 

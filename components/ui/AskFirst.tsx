@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import type { Write } from '@/api/requests';
 import { ConfirmSheet } from '@/components/ui/Sheet';
 
-interface AskFirstProps {
+export interface AskFirstProps {
   title: string;
   text: string;
   confirmLabel: string;
