@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { z } from 'zod';
-import { useMe } from '@/api/me';
-import { InstantField, TextField } from '@/components/forms/fields';
+import { WhenField } from '@/components/entries/WhenField';
+import { TextField } from '@/components/forms/fields';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { Photo } from '@/components/photos/Photo';
 import { useServices } from '@/context/services';
@@ -53,6 +54,8 @@ export function useSaveDraft<Typed extends FieldValues, Valid>({
   return async (values) => {
     const edited = { photoUrl: (draft ?? start)?.photoUrl, ...toDraft(values) };
     if (isInFuture(edited, now())) {
+      // The time sits under the keyboard, where its error would go unseen.
+      Keyboard.dismiss();
       form.setError(timeField ?? ('takenAt' as Path<Typed>), { message: FUTURE_TIME_MESSAGE });
     } else await onSave(edited);
   };
@@ -67,7 +70,7 @@ export function EntryFormScreen<Typed extends FieldValues, Valid>(
   props: EntryFormScreenProps<Typed, Valid>,
 ): ReactNode {
   const { title, form, timeField, draft, start, accessory, intro, children } = props;
-  const { timezone } = useMe();
+
   const save = useSaveDraft(props);
   const photoUrl = (draft ?? start)?.photoUrl;
 
@@ -76,7 +79,7 @@ export function EntryFormScreen<Typed extends FieldValues, Valid>(
       {intro}
       {photoUrl ? <Photo url={photoUrl} label="Photo of this entry" /> : null}
       {children}
-      {!timeField && <InstantField name="takenAt" label="When" zone={timezone} />}
+      {!timeField && <WhenField isNew={!draft && !start} />}
       <TextField name="note" label="Note" placeholder="Optional" />
     </FormScreen>
   );

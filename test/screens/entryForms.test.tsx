@@ -1,3 +1,5 @@
+import { HOUR_MS } from '@/core/time';
+import { clock } from '@/test/support/clock';
 import { glucose, weight } from '@/test/support/entries';
 import { eventually, expectToSee, field, fill, isShown, tap } from '@/test/support/gestures';
 import { setUpPhone } from '@/test/support/phone';
@@ -108,4 +110,43 @@ test('an entry can be deleted from History', async () => {
   await tap('Delete');
 
   await eventually(async () => expect(await member.entries()).toEqual([]));
+});
+
+test('deleting an entry does not ask about the changes made to it', async () => {
+  const member = await server.member();
+  await member.log(weight(82));
+  await phone.openAs(member, '/history');
+  await tap(/82 kg/);
+  await fill('Weight', '83');
+
+  await tap('Delete entry');
+  await tap('Delete');
+
+  await eventually(() => expect(phone.app.getPathname()).toBe('/history'));
+});
+
+describe('in a form that was left open for two hours', () => {
+  async function comeBackLater() {
+    clock.advance(2 * HOUR_MS);
+    await phone.returnFromBackground();
+  }
+
+  test('a low is a current one', async () => {
+    await phone.openAs(await server.member(), '/log/glucose');
+    await comeBackLater();
+
+    await fill('Reading', '60');
+    await tap('Save');
+
+    await expectToSee(/Take 15 g/);
+  });
+
+  test('a time that the member picked stays', async () => {
+    await phone.openAs(await server.member(), '/log/glucose');
+    await fill('When time', '09:30');
+
+    await comeBackLater();
+
+    expect((await field('When time')).props.value).toBe('09:30');
+  });
 });
