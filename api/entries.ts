@@ -31,9 +31,15 @@ export function useTodaysEntries(day: string): UseQueryResult<Entry[]> {
   });
 }
 
-/** An entry that is unsent or already listed in History opens without the network. */
+/** The copy that Today keeps: entries since yesterday, and the latest of each type. */
+export function useEntriesOnPhone(): Entry[] {
+  return useShelfItems(TODAYS_ENTRIES);
+}
+
+/** Any entry that History lists opens without the network. */
 export function useEntry(id: string): UseQueryResult<Entry> {
   const outbox = useShelf(OUTBOX);
+  const copies = useShelf(TODAYS_ENTRIES);
   const queryClient = useQueryClient();
 
   function findOnPhone(): Entry | undefined {
@@ -45,7 +51,7 @@ export function useEntry(id: string): UseQueryResult<Entry> {
       .flatMap(([, list]) => list?.pages ?? [])
       .flatMap((page) => page.entries ?? [])
       .filter((item) => item.type !== 'sensorDay');
-    return outbox.get(id)?.entry ?? listed.find((entry) => entry.id === id);
+    return outbox.get(id)?.entry ?? listed.find((entry) => entry.id === id) ?? copies.get(id);
   }
 
   // It is read once, so that a refresh cannot change a form under the member's hands.

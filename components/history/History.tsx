@@ -1,19 +1,20 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useHistory, useUnsentChanges } from '@/api/entries';
+import { useEntriesOnPhone, useHistory, useUnsentChanges } from '@/api/entries';
 import { useMe } from '@/api/me';
 import { EntryRow } from '@/components/history/EntryRow';
 import { NightRow, SensorDayRow } from '@/components/history/foldedRows';
 import { Chips } from '@/components/ui/Chips';
 import { Column } from '@/components/ui/layout';
-import { OfflineNotice } from '@/components/ui/Notice';
+import { Notice, OfflineNotice } from '@/components/ui/Notice';
 import { PagedList } from '@/components/ui/PagedList';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useLocalDay } from '@/context/clock';
+import { useIsOnline } from '@/context/connection';
 import type { Person } from '@/core/accounts/user';
 import { TYPE_LABELS } from '@/core/entries/describe';
-import type { EntryType } from '@/core/entries/entry';
+import { type Entry, type EntryType } from '@/core/entries/entry';
 import { historyRows, type HistoryRow } from '@/core/entries/history';
 import { localDay } from '@/core/time';
 import { describeDay } from '@/core/wording';
@@ -23,13 +24,15 @@ const FILTERS = { all: 'All', ...TYPE_LABELS };
 /** A coach sees the same list, without the outbox and without editing. */
 export function History({ person }: { person: Person }): ReactNode {
   const isMine = useMe().id === person.id;
+  const isOnline = useIsOnline();
   const today = useLocalDay(person.timezone);
   const [filter, setFilter] = useState<EntryType | 'all'>('all');
   const pages = useHistory(person.id, filter === 'all' ? undefined : filter);
-  const unsent = useUnsentChanges().filter(
-    ({ entry }) => isMine && (filter === 'all' || entry.type === filter),
-  );
-  const rows = historyRows(pages.data ?? [], unsent);
+  const isListed = (entry: Entry): boolean => isMine && (filter === 'all' || entry.type === filter);
+  const unsent = useUnsentChanges().filter(({ entry }) => isListed(entry));
+  const onPhone = useEntriesOnPhone().filter(isListed);
+  const hasFailed = pages.failureCount > 0;
+  const rows = historyRows(pages.data ?? (hasFailed || !isOnline ? onPhone : []), unsent);
   const open = isMine ? (id: string) => router.push(`/entries/${id}`) : undefined;
 
   function cardOf(row: HistoryRow): ReactNode {
@@ -65,6 +68,14 @@ export function History({ person }: { person: Person }): ReactNode {
           <Chips options={FILTERS} value={filter} onChange={setFilter} scrolls />
           {rows.length > 0 && (
             <OfflineNotice text="Some entries may be missing until you reconnect." />
+          )}
+          {rows.length > 0 && isOnline && hasFailed && (
+            <Notice
+              tone="neutral"
+              icon="cloud-offline-outline"
+              text="History did not load fully, so some entries may be missing."
+              action={{ label: 'Try again', onPress: () => pages.refetch() }}
+            />
           )}
         </Column>
       }

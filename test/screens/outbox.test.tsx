@@ -44,6 +44,20 @@ test('the app opens and logs with no network', async () => {
   await expectToSee('82 kg');
 });
 
+test('after a restart offline, a recent entry opens from History', async () => {
+  const member = await server.member();
+  await member.log(glucose(112));
+  await phone.openAs(member);
+  await expectToSee('Latest glucose');
+  await phone.goOffline();
+  await phone.open();
+
+  await tap('History');
+  await tap(/^112 mg/);
+
+  expect((await field('Reading')).props.value).toBe('112');
+});
+
 test('an unsent entry survives the app being killed', async () => {
   const member = await server.member();
   await phone.openAs(member);
