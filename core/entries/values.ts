@@ -85,7 +85,7 @@ export const sleepValueSchema = z
 export type SleepValue = z.infer<typeof sleepValueSchema>;
 
 export const medicineValueSchema = z.object({
-  medicationId: z.guid('Choose a medicine.'),
+  medicationId: z.guid('Choose a medicine.').toLowerCase(),
   dose: freeText(60),
   status: z.enum(['taken', 'skipped']),
   /** The medicine's name at the time, for History. */

@@ -69,7 +69,7 @@ export function dosesBetween(
     .flatMap((medication) =>
       withMarks(
         scheduledDoses(medication, days, zone),
-        marks.filter(({ value }) => value.medicationId.toLowerCase() === medication.id),
+        marks.filter(({ value }) => value.medicationId === medication.id),
       ),
     )
     .filter(({ day }) => day >= first && day <= last)
