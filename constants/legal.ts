@@ -22,6 +22,8 @@ export const PRIVACY: LegalPage = {
   sections: {
     'What is kept':
       'Your profile, what you log or sync, your photos, messages, posts, bookings and purchases. They are stored by the organisation that runs your Evenkeel server, and are encrypted on their way there.',
+    'Deleted device readings':
+      'When you delete a synced or imported entry, its time and value are kept, only so that no later sync or import brings it back. They go when your account does.',
     'Who sees your logs':
       'Only coaches assigned to you, and only while you share. Other members see your community name, your posts and your challenge totals. Admins see your name and plan, and what is reported to them.',
     'The AI':
