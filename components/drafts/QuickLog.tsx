@@ -37,14 +37,12 @@ export function QuickLog({ firstMode }: { firstMode: Capture['mode'] }): ReactNo
       title="Quick log"
       leave="close"
       accessory={
-        formType && (
-          <Button
-            label="Use the form"
-            variant="plain"
-            isSmall
-            onPress={() => router.replace(`/log/${formType}`)}
-          />
-        )
+        <Button
+          label="Use a form"
+          variant="plain"
+          isSmall
+          onPress={() => router.replace(formType ? `/log/${formType}` : '/log')}
+        />
       }
     >
       <Segments options={MODES} value={mode} onChange={setMode} />

@@ -1,25 +1,27 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { LOOKS, type Look } from '@/components/entries/looks';
+import { useMe } from '@/api/me';
+import { FORM_LINKS, type FormLink } from '@/components/entries/formLinks';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon, IconBadge } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/layout';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { BAR_TEXT_SCALE, radii, sizes, space } from '@/constants/theme';
+import { BAR_TEXT_SCALE, radii, space } from '@/constants/theme';
 import { themedStyles } from '@/context/appearance';
+import { shortcutsFor } from '@/core/today/shortcuts';
 
-const SHORTCUTS: { label: string; look: Look; href: string }[] = [
-  { label: 'Glucose', look: LOOKS.glucose, href: '/log/glucose' },
-  { label: 'Meal', look: LOOKS.meal, href: '/log/meal' },
-  { label: 'Weight', look: LOOKS.weight, href: '/log/vital?kind=weight' },
-  { label: 'Steps', look: LOOKS.activity, href: '/log/activity?kind=steps' },
-  { label: 'Sleep', look: LOOKS.sleep, href: '/log/sleep' },
-];
+const MORE: FormLink = {
+  icon: 'ellipsis-horizontal',
+  tone: 'neutral',
+  title: 'More',
+  href: '/log',
+};
 
 export function QuickLogBar(): ReactNode {
   const styles = useStyles();
+  const links = [...shortcutsFor(useMe()).map((name) => FORM_LINKS[name]), MORE];
   return (
     <Card style={styles.card}>
       <Row gap="xxs" style={styles.prompt}>
@@ -45,16 +47,21 @@ export function QuickLogBar(): ReactNode {
         />
       </Row>
       <Row gap="xxs" style={styles.shortcuts}>
-        {SHORTCUTS.map(({ label, look, href }) => (
+        {links.map(({ title, icon, tone, href }) => (
           <Tappable
-            key={label}
-            aria-label={`Log ${label.toLowerCase()}`}
+            key={href}
+            aria-label={`Log ${title.toLowerCase()}`}
             onPress={() => router.push(href)}
             style={styles.shortcut}
           >
-            <IconBadge name={look.icon} tone={look.tone} size={sizes.target} />
-            <Text variant="tiny" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
-              {label}
+            <IconBadge name={icon} tone={tone} />
+            <Text
+              variant="tiny"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            >
+              {title}
             </Text>
           </Tappable>
         ))}
@@ -78,5 +85,5 @@ const useStyles = themedStyles(({ tones }) => ({
     paddingLeft: space.sm,
   },
   shortcuts: { paddingVertical: space.xs },
-  shortcut: { flex: 1, alignItems: 'center', gap: space.xs },
+  shortcut: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: space.xs },
 }));

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { LOOKS, type Look } from '@/components/entries/looks';
+import { FORM_LINKS, type FormLink } from '@/components/entries/formLinks';
 import { Card } from '@/components/ui/Card';
 import { Icon, IconBadge } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/layout';
@@ -20,31 +20,35 @@ const FULL_RING_MEALS = 3;
 
 interface TileProps {
   label: string;
-  look: Look;
+  /** Opens in place of Trends while there is no figure. */
+  form: FormLink;
   figure?: string;
   caption: string;
   progress?: number;
 }
 
-function Tile({ label, look, figure, caption, progress }: TileProps): ReactNode {
+function Tile({ label, form, figure, caption, progress }: TileProps): ReactNode {
   return (
-    <Tappable onPress={() => router.navigate('/trends')} style={styles.tile}>
+    <Tappable
+      onPress={() => (figure ? router.navigate('/trends') : router.push(form.href))}
+      style={styles.tile}
+    >
       <Card gap="xxs" style={styles.card}>
         <Row>
           <Text variant="label" tone="neutral" fills>
             {label}
           </Text>
           {progress === undefined ? (
-            <IconBadge name={look.icon} tone={look.tone} />
+            <IconBadge name={form.icon} tone={form.tone} />
           ) : (
-            <Ring progress={progress} tone={look.tone} size={sizes.badge}>
-              <Icon name={look.icon} tone={look.tone} size={sizes.smallIcon} />
+            <Ring progress={progress} tone={form.tone} size={sizes.badge}>
+              <Icon name={form.icon} tone={form.tone} size={sizes.smallIcon} />
             </Ring>
           )}
         </Row>
         <Text variant="heading">{figure ?? '–'}</Text>
         <Text variant="small" tone="neutral">
-          {figure ? caption : 'Nothing yet'}
+          {figure ? caption : 'Tap to log'}
         </Text>
       </Card>
     </Tappable>
@@ -57,28 +61,28 @@ export function Tiles({ summary }: { summary: DaySummary }): ReactNode {
   const tiles: TileProps[] = [
     {
       label: 'Steps',
-      look: LOOKS.activity,
+      form: FORM_LINKS.steps,
       figure: steps === undefined ? undefined : formatCount(steps),
       caption: `of ${formatCount(FULL_RING_STEPS)}`,
       progress: (steps ?? 0) / FULL_RING_STEPS,
     },
     {
       label: 'Sleep',
-      look: LOOKS.sleep,
+      form: FORM_LINKS.sleep,
       figure: sleepMinutes === undefined ? undefined : formatDuration(sleepMinutes),
       caption: 'last night',
       progress: (sleepMinutes ?? 0) / FULL_RING_SLEEP_MINUTES,
     },
     {
       label: 'Carbs',
-      look: LOOKS.meal,
+      form: FORM_LINKS.meal,
       figure: carbsG === undefined ? undefined : `${formatCount(carbsG)} g`,
       caption: `from ${plural(mealCount, 'meal')}`,
       progress: mealCount / FULL_RING_MEALS,
     },
     {
       label: 'Weight',
-      look: LOOKS.weight,
+      form: FORM_LINKS.weight,
       figure: latestWeight && `${roundTo(latestWeight.value.numbers[0], 1)} kg`,
       caption: latestWeight ? describeAge(latestWeight.takenAt, now) : '',
     },

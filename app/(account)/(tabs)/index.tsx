@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useMe } from '@/api/me';
 import { TodayNudge } from '@/components/aiCoach/TodayNudge';
@@ -9,6 +8,7 @@ import { UnreadUpdates } from '@/components/community/notices';
 import { ConsultNotices } from '@/components/consults/ConsultNotices';
 import { SyncProgress } from '@/components/devices/SyncProgress';
 import { WaitingCaptures } from '@/components/drafts/WaitingCaptures';
+import { HistoryButton } from '@/components/history/HistoryButton';
 import { DosesToday } from '@/components/medicines/DosesToday';
 import { TabScreen } from '@/components/navigation/TabScreen';
 import { TodaysTasks } from '@/components/programs/TodaysTasks';
@@ -17,23 +17,17 @@ import { ZoneOffer } from '@/components/settings/ZoneOffer';
 import { Figures } from '@/components/today/Figures';
 import { OutboxNotice } from '@/components/today/OutboxNotice';
 import { QuickLogBar } from '@/components/today/QuickLogBar';
-import { Button } from '@/components/ui/Button';
 import { useLocalDay } from '@/context/clock';
 import { formatDay } from '@/core/wording';
 
 export default function TodayRoute(): ReactNode {
   const today = useLocalDay(useMe().timezone);
-  const history = (
-    <Button
-      label="History"
-      icon="list-outline"
-      variant="soft"
-      isSmall
-      onPress={() => router.push('/history')}
-    />
-  );
   return (
-    <TabScreen title="Today" subtitle={formatDay(today, 'EEEE, MMMM d')} accessory={history}>
+    <TabScreen
+      title="Today"
+      subtitle={formatDay(today, 'EEEE, MMMM d')}
+      accessory={<HistoryButton />}
+    >
       <QuickLogBar />
       <OutboxNotice />
       <SyncProgress />
@@ -41,9 +35,10 @@ export default function TodayRoute(): ReactNode {
       <LoggingNotice />
       <WaitingCaptures />
       <NewCoachNotices />
-      <Figures today={today} />
-      <RecentEpisodes />
-      <DosesToday />
+      <Figures today={today}>
+        <DosesToday />
+        <RecentEpisodes />
+      </Figures>
       <TodayNudge />
       <TodaysTasks />
       <ActiveChallenges />
