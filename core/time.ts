@@ -25,8 +25,8 @@ const SUPPORTED_YEAR = /^(19|2\d)\d\d-/;
 /** Any offset is accepted and rewritten in UTC, so that instants compare as text. */
 export const instantSchema = z.iso
   .datetime({ offset: true, abort: true, error: 'Give the time as in 2027-01-31T08:30:00Z.' })
-  .regex(SUPPORTED_YEAR, { abort: true, error: 'That year is out of range.' })
-  .overwrite((text) => (ALREADY_UTC.test(text) ? text : (new Date(text).toJSON() ?? text)));
+  .overwrite((text) => (ALREADY_UTC.test(text) ? text : (new Date(text).toJSON() ?? text)))
+  .regex(SUPPORTED_YEAR, 'That year is out of range.');
 
 export const daySchema = z.iso
   .date('Give the date as in 2027-01-31.')

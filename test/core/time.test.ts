@@ -69,3 +69,7 @@ test.each(['Europe/London', 'America/Santiago', 'Australia/Lord_Howe'])(
     );
   },
 );
+
+test('an instant is refused when its offset takes it out of the supported years', () => {
+  expect(instantSchema.safeParse('1900-01-01T00:00:00+05:00').success).toBe(false);
+});
