@@ -3,6 +3,7 @@ import '@/services/intl';
 import { registerRootComponent } from 'expo';
 import { Root } from '@/components/navigation/Root';
 import { secureApiUrl } from '@/services/apiUrl';
+import { emptyCache } from '@/services/cache';
 import { phoneCalling } from '@/services/calling';
 import { SystemDateTimeInput } from '@/services/DateTimeInput';
 import { shareDownload } from '@/services/download';
@@ -33,6 +34,7 @@ const services: Services = {
   calling: phoneCalling,
   startRecording,
   mediaFolderOf,
+  emptyCache,
   pickFile: pickDocument,
   sharePdf,
 };

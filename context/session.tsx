@@ -40,7 +40,7 @@ async function restoreSession(secrets: Secrets): Promise<OpenSession | null> {
 }
 
 export function SessionProvider({ children }: { children: ReactNode }): ReactNode {
-  const { secrets, push, mediaFolderOf } = useServices();
+  const { secrets, push, mediaFolderOf, emptyCache } = useServices();
   const [session, setSession] = useState<OpenSession | null>();
 
   useEffect(() => {
@@ -64,12 +64,13 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactNod
       await Promise.allSettled([
         secrets.remove(SESSION_KEY),
         session.storage.close(clear),
+        emptyCache(),
         clear === 'everything' && mediaFolderOf(session.user.id).removeAll(),
       ]);
       setSession(null);
       await cancelAllReminders(push);
     },
-    [secrets, push, mediaFolderOf, session],
+    [secrets, push, mediaFolderOf, emptyCache, session],
   );
 
   const value = useMemo(

@@ -10,6 +10,7 @@ import { pickBrowserFile } from '@/dev/standIns/pickFile';
 import { createTickingPush } from '@/dev/standIns/push';
 import { startSilentRecording } from '@/dev/standIns/recorder';
 import { plainSecrets } from '@/dev/standIns/secrets';
+import { emptyCache } from '@/services/cache';
 import { SystemDateTimeInput } from '@/services/DateTimeInput';
 import { shareDownload } from '@/services/download';
 import { mediaFolderOf } from '@/services/mediaFiles';
@@ -27,6 +28,7 @@ const ON_ANY_PHONE = {
   secrets: secureStore,
   DateTimeInput: SystemDateTimeInput,
   mediaFolderOf,
+  emptyCache,
   pickFile: pickDocument,
   shareDownload,
   sharePdf,
@@ -37,6 +39,7 @@ function inPreview(): NativeParts {
     secrets: plainSecrets,
     DateTimeInput: BrowserDateTimeInput,
     mediaFolderOf: storedMediaFolderOf,
+    emptyCache: async () => {},
     pickFile: pickBrowserFile,
     shareDownload: saveInBrowser,
     sharePdf: openForPrinting,

@@ -27,6 +27,7 @@ export interface Services {
   calling: Calling;
   startRecording: StartRecording;
   mediaFolderOf: (userId: string) => MediaFolder;
+  emptyCache: () => Promise<void>;
   pickFile: PickFile;
   shareDownload: ShareDownload;
   sharePdf: SharePdf;

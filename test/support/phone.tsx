@@ -94,6 +94,7 @@ export function setUpPhone(server) {
       calling: createFakeCalling(),
       startRecording: startSilentRecording,
       mediaFolderOf: storedMediaFolderOf,
+      emptyCache: async () => {},
       pickFile: async () => null,
       sharePdf: async () => {},
     };
