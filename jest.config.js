@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Packages that ship only ES modules, which Jest must compile first.
 const COMPILED = [
   'react-native',
@@ -36,6 +38,11 @@ function project(platform, testMatch) {
 /** Screen tests end in .test.tsx. Vitest runs the rest. */
 module.exports = {
   testTimeout: 120_000,
+  // More would use up the 100 connections that PostgreSQL allows by default.
+  maxWorkers: Math.min(availableParallelism(), 4),
+  // Each file leaves its copy of the app in memory, which slows a worker down.
+  workerIdleMemoryLimit: '1GB',
+
   projects: [
     project('ios', ['<rootDir>/test/**/*.test.tsx']),
     project('android', ['<rootDir>/test/acceptance/*.test.tsx']),

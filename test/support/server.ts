@@ -6,6 +6,7 @@ import { clock, NOW } from '@/test/support/clock';
 import { createTestDatabase } from '@/test/support/database';
 import { createFakeAi } from '@/test/support/fakeAi';
 import { peopleOf } from '@/test/support/people';
+import { closeSockets } from '@/test/support/sockets';
 
 /** Takes a login's name as its ID token. The real checks have tests of their own. */
 const trustingIdentity = {
@@ -82,6 +83,8 @@ export function setUpServer({ services = () => ({}), options = {}, sharesData = 
     clock.set(NOW);
     await resetTables();
   });
+
+  afterEach(closeSockets);
 
   afterAll(async () => {
     await server.api.close();

@@ -2,9 +2,9 @@ import { io } from 'socket.io-client';
 
 const opened = [];
 
-afterEach(() => {
+export function closeSockets() {
   for (const socket of opened.splice(0)) socket.disconnect();
-});
+}
 
 export const nextEvent = (socket, event) => new Promise((resolve) => socket.once(event, resolve));
 
