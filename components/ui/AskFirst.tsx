@@ -6,6 +6,7 @@ export interface AskFirstProps {
   title: string;
   text: string;
   confirmLabel: string;
+  cancelLabel?: string;
   write: Write;
   onDone?: () => void;
   /** Draws the control that opens the question. */
@@ -35,7 +36,8 @@ export function AskFirst({
           {...question}
           confirm={{
             label: confirmLabel,
-            onPress: () => write.mutate(undefined, { onSuccess: finish }),
+            // A callback given to `mutate` is skipped if the write removes this control.
+            onPress: () => write.mutateAsync().then(finish, () => {}),
           }}
           isBusy={write.isPending}
           error={write.error}
