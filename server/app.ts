@@ -2,17 +2,13 @@ import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController, type FastifyServerOptions } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { MINUTE_MS } from '@/core/time';
 import { ROUTES, SOCKET_FEATURES } from '@/server/features';
 import type { Api } from '@/server/http/api';
 import { answerError } from '@/server/http/errors';
 import { guardRoutes } from '@/server/http/guard';
+import { speakJson } from '@/server/http/json';
 import { notFound, Refusal } from '@/server/http/refusal';
 import { attachRealtime } from '@/server/realtime/attach';
 import type { ServerServices } from '@/server/services';
@@ -36,13 +32,13 @@ export async function buildServer(
   // A request's address can name a member and a kind of reading, so requests are not logged.
   const api = Fastify({
     bodyLimit: BODY_LIMIT_BYTES,
+    frameworkErrors: answerError,
     logController: new LogController({ disableRequestLogging: true }),
     logger: options.logger,
     requestTimeout: SLOWEST_UPLOAD_MS,
     ...options.fastify,
   }).withTypeProvider<ZodTypeProvider>();
-  api.setValidatorCompiler(validatorCompiler);
-  api.setSerializerCompiler(serializerCompiler);
+  speakJson(api);
   api.setErrorHandler(answerError);
   api.setNotFoundHandler(() => {
     throw notFound('address');

@@ -1,5 +1,6 @@
 import type { Profile, User } from '@/core/accounts/user';
 import type { UserRow } from '@/server/accounts/tables';
+import { lockUser } from '@/server/accounts/users';
 import { planOf } from '@/server/billing/plan';
 import { assignFirstCoach, hasCoach } from '@/server/coaches/assignments';
 import type { Db } from '@/server/database/connect';
@@ -21,6 +22,7 @@ export async function updateProfile(
 ): Promise<UserRow> {
   if (Object.keys(changes).length === 0) return user;
   return db.transaction().execute(async (trx) => {
+    await lockUser(trx, user.id);
     const updated = await trx
       .updateTable('users')
       .set(changes)

@@ -26,6 +26,7 @@ export function userOfSession(db: Db, token: string, now: Date): Promise<UserRow
     .selectAll('users')
     .where('tokenHash', '=', hashToken(token))
     .where('expiresAt', '>', now.toISOString())
+    .where('deletedRequestedAt', 'is', null)
     .executeTakeFirst();
 }
 

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Identity } from '@/server/accounts/identity';
 import type { UserRow } from '@/server/accounts/tables';
 import type { Db } from '@/server/database/connect';
+import { notFound } from '@/server/http/refusal';
 
 export function findOrCreateUser(
   db: Db,
@@ -30,7 +31,16 @@ export function findOrCreateUser(
   });
 }
 
-/** Makes other transactions that lock this user wait, so that a check and its write stay together. */
+/**
+ * Makes other transactions that lock this user wait, so that a check and its write stay together.
+ * Refuses once the account is deleted, so that a request under way cannot bring any of it back.
+ */
 export async function lockUser(trx: Db, userId: string): Promise<void> {
-  await trx.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
+  await trx
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .where('deletedRequestedAt', 'is', null)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => notFound('account'));
 }

@@ -25,7 +25,7 @@ export interface NudgeRequest {
   kind: Nudge['kind'];
 }
 
-export interface ReplyRequest {
+interface ReplyRequest {
   week: MemberWeek;
   /** Oldest first. */
   history: { text: string; reply: string }[];

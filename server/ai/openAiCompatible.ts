@@ -28,7 +28,7 @@ export const aiSettingsSchema = z
     path: ['AI_MODEL'],
     error: 'With AI_BASE_URL, set AI_MODEL to the name of the model.',
   });
-export type AiSettings = z.infer<typeof aiSettingsSchema>;
+type AiSettings = z.infer<typeof aiSettingsSchema>;
 
 /** The adapter for a server that the operator runs. Null when none is set. */
 export function aiFromSettings(settings: AiSettings): AiClient | null {

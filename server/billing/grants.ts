@@ -1,5 +1,6 @@
 import { periodOfDays } from '@/core/time';
 import type { UserRow } from '@/server/accounts/tables';
+import { lockUser } from '@/server/accounts/users';
 import type { Db } from '@/server/database/connect';
 import { Refusal } from '@/server/http/refusal';
 
@@ -30,6 +31,7 @@ export async function grantPremium(
     throw new Refusal(400, 'invalid', 'That date has already passed.');
   }
   await db.transaction().execute(async (trx) => {
+    await lockUser(trx, member.id);
     await endGrant(trx, member.id, now);
     await trx.insertInto('premiumGrants').values(grant).execute();
   });

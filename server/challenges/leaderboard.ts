@@ -21,7 +21,7 @@ export const RANK = sql<number | null>`case when not participations.disqualified
 ) end`;
 
 /** A place on the board. The id orders equal totals, so pages neither repeat nor skip them. */
-export interface BoardPlace {
+interface BoardPlace {
   total: number;
   id: string;
 }

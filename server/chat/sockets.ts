@@ -1,12 +1,12 @@
-import { z } from 'zod';
 import { conversationRefSchema, newMessageSchema } from '@/core/chat/message';
 import { requireWritable, sideIn } from '@/server/chat/conversations';
 import { markRead, storeMessage } from '@/server/chat/messages';
 import { arrive, depart } from '@/server/chat/presence';
+import { idSchema } from '@/server/http/api';
 import { socketEvent, type SocketFeature } from '@/server/realtime/events';
 import { userRoom } from '@/server/realtime/rooms';
 
-const receiptSchema = conversationRefSchema.extend({ upTo: z.guid('Name a message.') });
+const receiptSchema = conversationRefSchema.extend({ upTo: idSchema });
 
 /** Events go to both people's own rooms, so that unread counts move on any screen. */
 export const chatSockets: SocketFeature = {

@@ -1,6 +1,7 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Circle, CircleDetails } from '@/core/circles/circle';
 import type { UserRow } from '@/server/accounts/tables';
+import { lockUser } from '@/server/accounts/users';
 import { ensureProfile } from '@/server/community/profiles';
 import type { Db } from '@/server/database/connect';
 import type { Tables } from '@/server/database/tables';
@@ -55,13 +56,16 @@ export function refuseIfArchived({ archived }: CircleDetails): void {
 }
 
 export async function joinCircle(db: Db, userId: string, circleId: string): Promise<void> {
-  refuseIfArchived(await findCircle(db, userId, circleId));
-  await ensureProfile(db, userId);
-  await db
-    .insertInto('circleMembers')
-    .values({ circleId, userId })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  await db.transaction().execute(async (trx) => {
+    await lockUser(trx, userId);
+    refuseIfArchived(await findCircle(trx, userId, circleId));
+    await ensureProfile(trx, userId);
+    await trx
+      .insertInto('circleMembers')
+      .values({ circleId, userId })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  });
 }
 
 export async function leaveCircle(db: Db, userId: string, circleId: string): Promise<void> {

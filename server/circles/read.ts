@@ -9,7 +9,7 @@ import { toPage, type Cursor, type Page, type PageQuery } from '@/server/http/pa
 import { notFound } from '@/server/http/refusal';
 
 /** The author's id is for the server's own use. A reply's schema leaves it out. */
-export type SeenPost = Post & PostRow;
+type SeenPost = Post & PostRow;
 
 /** Who may be served a post's text. Its columns are those of the nearest `posts` in the query. */
 function visibleTo({ id, role }: UserRow): RawBuilder<boolean> {

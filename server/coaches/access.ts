@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import type { UserRow } from '@/server/accounts/tables';
 import type { Db } from '@/server/database/connect';
+import { idSchema } from '@/server/http/api';
 import { notFound } from '@/server/http/refusal';
 
 export const memberQuerySchema = z.object({
-  memberId: z
-    .guid()
+  memberId: idSchema
     .optional()
     .describe("For a coach: whose logs to read, in place of the caller's own"),
 });

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Application, Approval, RosterCoach } from '@/core/coaches/coach';
+import { lockUser } from '@/server/accounts/users';
 import { clearCoachCalendar } from '@/server/consults/cancel';
 import type { Db } from '@/server/database/connect';
 import { notFound, Refusal } from '@/server/http/refusal';
@@ -24,24 +25,27 @@ export async function applyToCoach(
   application: Application,
   now: Date,
 ): Promise<void> {
-  const earlier = await findApplication(db, userId);
-  if (earlier?.approval === 'approved') {
-    if (earlier.specialty !== application.specialty) {
-      throw new Refusal(409, 'approved', 'An approved specialty cannot be changed.');
+  await db.transaction().execute(async (trx) => {
+    await lockUser(trx, userId);
+    const earlier = await findApplication(trx, userId);
+    if (earlier?.approval === 'approved') {
+      if (earlier.specialty !== application.specialty) {
+        throw new Refusal(409, 'approved', 'An approved specialty cannot be changed.');
+      }
+      await trx
+        .updateTable('coachProfiles')
+        .set({ bio: application.bio })
+        .where('userId', '=', userId)
+        .execute();
+      return;
     }
-    await db
-      .updateTable('coachProfiles')
-      .set({ bio: application.bio })
-      .where('userId', '=', userId)
+    const profile = { ...application, approval: 'waiting' as const, appliedAt: now.toISOString() };
+    await trx
+      .insertInto('coachProfiles')
+      .values({ ...profile, userId })
+      .onConflict((conflict) => conflict.column('userId').doUpdateSet(profile))
       .execute();
-    return;
-  }
-  const profile = { ...application, approval: 'waiting' as const, appliedAt: now.toISOString() };
-  await db
-    .insertInto('coachProfiles')
-    .values({ ...profile, userId })
-    .onConflict((conflict) => conflict.column('userId').doUpdateSet(profile))
-    .execute();
+  });
 }
 
 /** Applicants, coaches and admins, with the longest wait first. */
@@ -87,6 +91,7 @@ export async function decideApplication(
   now: Date,
 ): Promise<string[]> {
   return db.transaction().execute(async (trx) => {
+    await lockUser(trx, userId);
     if (!(await findApplication(trx, userId))) throw notFound('application');
     if (!isApproved) return retireCoach(trx, userId, now);
     await trx

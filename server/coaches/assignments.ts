@@ -38,6 +38,8 @@ export async function assignFirstCoach(db: Db, memberId: string, now: Date): Pro
     .orderBy(sql`specialty = 'doctor'`, 'desc')
     .orderBy(sql`(select count(*) from assignments where coach_id = user_id)`)
     .limit(1)
+    // Passes over a coach who is being retired at this moment.
+    .forShare()
     .executeTakeFirst();
   if (coach) await assignCoach(db, memberId, coach.userId, now);
 }

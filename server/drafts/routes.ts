@@ -18,7 +18,8 @@ import type { ServerServices } from '@/server/services';
 const MAX_RECORDING_BYTES = 6 * 1024 * 1024;
 
 const capturedSchema = z.object({
-  capturedAt: instantSchema.optional(),
+  // A phrase can reach back from this, and must still land in a year that an entry can have.
+  capturedAt: instantSchema.refine((at) => at >= '1970', 'That year is out of range.').optional(),
   zone: zoneSchema.optional(),
   type: entryTypeSchema.optional().describe('The type that the member selected'),
 });

@@ -3,44 +3,55 @@ import type { Person } from '@/core/accounts/user';
 import { newestFirst, type EntryType } from '@/core/entries/entry';
 import type { HistoryItem, SensorDay } from '@/core/entries/history';
 import { IN_RANGE_UP_TO_MGDL, LOW_BELOW_MGDL } from '@/core/glucose/ranges';
-import { localDay, periodOfDays } from '@/core/time';
+import { atLocalTime, eachDay, localDay, shiftDay } from '@/core/time';
 import type { Db } from '@/server/database/connect';
 import { entriesOf, newestEntries } from '@/server/entries/read';
 import { toPage, type Page, type PageQuery } from '@/server/http/paging';
+import { readingsOf, spansBetween } from '@/server/trends/readings';
 
-/** Hops from each day's newest reading to the one before that day, so it reads only its own page. */
+/** The figures of each day between `midnights` that has readings, newest first. */
+async function foldDays(db: Db, userId: string, midnights: string[]): Promise<SensorDay[]> {
+  const readings = sql`${readingsOf(userId)} and source = 'device' and taken_at >= start and taken_at < finish`;
+  const { rows } = await sql<SensorDay>`
+    select 'sensorDay' as type, newest.*, figures.* from ${spansBetween(midnights)}
+    cross join lateral (
+      select id, taken_at from ${readings} order by taken_at desc, id desc limit 1
+    ) as newest
+    cross join lateral (
+      select count(*), min(mgdl) as lowest, max(mgdl) as highest, avg(mgdl) as mean_mgdl,
+             100 * avg((mgdl between ${LOW_BELOW_MGDL} and ${IN_RANGE_UP_TO_MGDL})::int) as in_range_percent
+      from ${readings}
+    ) as figures
+    order by place desc
+  `.execute(db);
+  return rows;
+}
+
+/** Folds a page's worth of days at a time, and hops over any stretch without readings. */
 async function sensorDays(
   db: Db,
   { id, timezone }: Person,
   { cursor, limit }: PageQuery,
 ): Promise<SensorDay[]> {
-  const cursorDay = cursor && localDay(cursor.at, timezone);
-  const before = cursorDay ? periodOfDays(cursorDay, cursorDay, timezone).to : 'infinity';
-  const readings = sql`entries where user_id = ${id} and type = 'glucose' and source = 'device'`;
-  const newest = sql`select id, taken_at, least(taken_at, date_trunc('day', taken_at, ${timezone})) as day_start from ${readings}`;
+  const startOf = (day: string): string => atLocalTime(day, '00:00', timezone);
+  const isDue = (day: SensorDay): boolean =>
+    !cursor || day.takenAt + day.id < cursor.at + cursor.id;
+  const found: SensorDay[] = [];
+  let before = cursor ? startOf(shiftDay(localDay(cursor.at, timezone), 1)) : 'infinity';
 
-  const { rows } = await sql<SensorDay>`
-    with recursive days as (
-      (${newest} and taken_at < ${before} order by taken_at desc, id desc limit 1)
-      union all
-      select earlier.* from days cross join lateral (
-        ${newest} and taken_at < days.day_start order by taken_at desc, id desc limit 1
-      ) as earlier
-    ),
-    page as (
-      select * from days
-      where ${cursor ? sql`(taken_at, id) < (${cursor.at}, ${cursor.id})` : sql`true`}
-      limit ${limit}
-    )
-    select 'sensorDay' as type, page.id, page.taken_at, figures.*
-    from page cross join lateral (
-      select count(*), min(mgdl) as lowest, max(mgdl) as highest, avg(mgdl) as mean_mgdl,
-             100 * avg((mgdl between ${LOW_BELOW_MGDL} and ${IN_RANGE_UP_TO_MGDL})::int) as in_range_percent
-      from ${readings} and taken_at between page.day_start and page.taken_at
-    ) as figures
-    order by page.taken_at desc
-  `.execute(db);
-  return rows;
+  while (found.length < limit) {
+    const { rows } = await sql<{ takenAt: string }>`
+      select taken_at from ${readingsOf(id)} and source = 'device' and taken_at < ${before}
+      order by taken_at desc limit 1
+    `.execute(db);
+    if (!rows[0]) break;
+    const lastDay = localDay(rows[0].takenAt, timezone);
+    const firstDay = shiftDay(lastDay, -limit);
+    const midnights = eachDay(firstDay, shiftDay(lastDay, 1)).map(startOf);
+    found.push(...(await foldDays(db, id, midnights)).filter(isDue));
+    before = startOf(firstDay);
+  }
+  return found.slice(0, limit);
 }
 
 /** Entries newest first, with each day's device glucose readings folded into one item. */

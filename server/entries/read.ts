@@ -53,7 +53,7 @@ export function entriesInPeriod(
     .execute();
 }
 
-export interface HistoryFilter extends PageQuery, Partial<Period> {
+interface HistoryFilter extends PageQuery, Partial<Period> {
   type?: EntryType;
   source?: EntrySource;
 }

@@ -17,7 +17,10 @@ export type Api = FastifyInstance<
   ZodTypeProvider
 >;
 
-export const idParamsSchema = z.object({ id: z.guid() });
+/** In lower case, as PostgreSQL gives them, so that ids compare as text. */
+export const idSchema = z.guid().toLowerCase();
+
+export const idParamsSchema = z.object({ id: idSchema });
 
 /** The reply of a route that has nothing to tell. */
 export const doneSchema = z.object({});

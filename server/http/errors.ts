@@ -1,8 +1,9 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { Refusal } from '@/server/http/refusal';
 
-// PostgreSQL's classes for lost connections, shutdowns and exhausted resources, then Node's own.
-const DATABASE_DOWN_CODE = /^(08|57P|53|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EHOSTUNREACH|EAI_AGAIN)/;
+// PostgreSQL's codes for lost connections, shutdowns, exhausted resources and deadlocks, then Node's.
+const DATABASE_DOWN_CODE =
+  /^(08|57P|53|40P01|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EHOSTUNREACH|EAI_AGAIN)/;
 // pg gives these no code.
 const DATABASE_DOWN_MESSAGE =
   /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/;

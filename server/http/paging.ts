@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { instantSchema } from '@/core/time';
+import { idSchema } from '@/server/http/api';
 
 /** A place in a list ordered by time. The id breaks ties, so no row is repeated or skipped. */
 export interface Cursor {
@@ -7,24 +8,26 @@ export interface Cursor {
   id: string;
 }
 
+const placeSchema = z.object({ at: instantSchema, id: idSchema });
+
 const cursorSchema = z
   .string()
   .transform((text) => {
     const [at, id] = text.split('_');
-    return { at, id };
+    return placeSchema.safeParse({ at, id }).data;
   })
-  .pipe(
-    z.custom<Cursor>(
-      (place) => z.object({ at: instantSchema, id: z.guid() }).safeParse(place).success,
-      'That page marker is not one of ours.',
-    ),
-  );
+  .pipe(z.custom<Cursor>(Boolean, 'That page marker is not one of ours.'));
 
 export const pageQuerySchema = z.object({
   limit: z.coerce.number().int().min(1).max(1000).default(50),
   cursor: cursorSchema.optional(),
 });
 export type PageQuery = z.infer<typeof pageQuerySchema>;
+
+export const nextSchema = z
+  .string()
+  .nullable()
+  .describe('The cursor of the next page, or null on the last');
 
 export interface Page<Row> {
   rows: Row[];

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { dateOrderSchema, importReportSchema, MAX_FILE_BYTES } from '@/core/devices/imports';
 import { zoneSchema } from '@/core/time';
 import type { Api } from '@/server/http/api';
+import { withRawBodies } from '@/server/http/uploads';
 import { importGlucoseFile } from '@/server/imports/importFile';
 import type { ServerServices } from '@/server/services';
 
@@ -12,20 +13,24 @@ const importQuerySchema = z.object({
 });
 
 export function importRoutes(api: Api, { db, now }: ServerServices): void {
-  api.addContentTypeParser('text/csv', { parseAs: 'buffer' }, (_request, body, done) =>
-    done(null, body),
+  withRawBodies(api, (uploads) =>
+    uploads.post('/v1/imports/glucose', {
+      bodyLimit: MAX_FILE_BYTES,
+      schema: {
+        summary: 'Preview or import a Dexcom Clarity or LibreView export',
+        consumes: ['text/csv'],
+        querystring: importQuerySchema,
+        body: z.custom<Buffer>(Buffer.isBuffer, 'Send the file itself, as text/csv.'),
+        response: { 200: importReportSchema },
+      },
+      handler: ({ user, query, body }) =>
+        importGlucoseFile(
+          db,
+          user.id,
+          body,
+          { ...query, zone: query.zone ?? user.timezone },
+          now(),
+        ),
+    }),
   );
-
-  api.post('/v1/imports/glucose', {
-    bodyLimit: MAX_FILE_BYTES,
-    schema: {
-      summary: 'Preview or import a Dexcom Clarity or LibreView export',
-      consumes: ['text/csv'],
-      querystring: importQuerySchema,
-      body: z.custom<Buffer>(Buffer.isBuffer, 'Send the file itself, as text/csv.'),
-      response: { 200: importReportSchema },
-    },
-    handler: ({ user, query, body }) =>
-      importGlucoseFile(db, user.id, body, { ...query, zone: query.zone ?? user.timezone }, now()),
-  });
 }

@@ -9,7 +9,7 @@ const REASONS = {
   repeat: 'Repeats an earlier row',
 };
 
-export type SkipReason = keyof typeof REASONS;
+type SkipReason = keyof typeof REASONS;
 
 export interface Skips {
   add: (reason: SkipReason, row: number) => void;

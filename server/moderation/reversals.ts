@@ -59,9 +59,7 @@ export async function reverseDecision(
     .executeTakeFirstOrThrow(() => notFound('decision'));
 
   await hear(db, caseId, moderator, async (hearing) => {
-    const decision = (await standingIn(hearing)).find(
-      (standing) => standing.id === id.toLowerCase(),
-    );
+    const decision = (await standingIn(hearing)).find((standing) => standing.id === id);
     if (!decision) return;
 
     if (isSanction(decision.action)) {

@@ -41,9 +41,7 @@ export function photoRoutes(api: Api, { db, now }: ServerServices): void {
     schema: { summary: 'A photo, as a JPEG', params: idParamsSchema.extend({ ownerId: z.guid() }) },
     handler: async ({ user, params }, reply) => {
       if (!(await maySeePhoto(db, user, params))) throw notFound('photo');
-      const jpeg = await readPhoto(db, params);
-      // A phone's own HTTP cache would outlive signing out.
-      return reply.type('image/jpeg').header('cache-control', 'no-store').send(jpeg);
+      return reply.type('image/jpeg').send(await readPhoto(db, params));
     },
   });
 }

@@ -1,7 +1,14 @@
 import { sql } from 'kysely';
 import type { Person } from '@/core/accounts/user';
 import { glucoseContextSchema } from '@/core/entries/values';
-import { DAY_MS, msBetween, shiftInstant, type Period } from '@/core/time';
+import {
+  atLocalTime,
+  DAY_MS,
+  daysOfPeriod,
+  msBetween,
+  shiftInstant,
+  type Period,
+} from '@/core/time';
 import type { ContextMean, GlucoseTrend, Slice } from '@/core/trends/glucose';
 import {
   gmiOf,
@@ -12,7 +19,7 @@ import {
 } from '@/core/trends/sensor';
 import type { Db } from '@/server/database/connect';
 import { glucoseFigures } from '@/server/trends/glucose';
-import { readingsIn, readingsOf } from '@/server/trends/readings';
+import { readingsIn, readingsOf, spansBetween } from '@/server/trends/readings';
 
 const SLICED_BY_DAY_ABOVE_MS = 8 * DAY_MS;
 
@@ -23,23 +30,16 @@ async function slicesOf(
   { from, to }: Period,
   hours: number,
 ): Promise<Slice[]> {
+  const clockTimes = Array.from(
+    { length: 24 / hours },
+    (_, place) => `${String(place * hours).padStart(2, '0')}:00`,
+  );
+  const cuts = daysOfPeriod({ from, to }, timezone)
+    .flatMap((day) => clockTimes.map((time) => atLocalTime(day, time, timezone)))
+    .filter((cut) => cut > from && cut < to);
   const { rows } = await sql<Slice>`
-    with starts as (
-      select wall_time at time zone ${timezone} as start
-      from generate_series(
-        date_trunc('day', ${from}::timestamptz at time zone ${timezone}),
-        ${to}::timestamptz at time zone ${timezone},
-        make_interval(hours => ${hours})
-      ) as wall_time
-      union select ${from}::timestamptz
-    ),
-    bounds as (
-      select row_number() over by_time as place, start, lead(start, 1, ${to}) over by_time as finish
-      from starts where start >= ${from} and start < ${to}
-      window by_time as (order by start)
-    )
-    select place, figures.*
-    from bounds cross join lateral (
+    select place, figures.* from ${spansBetween([from, ...new Set(cuts.sort()), to])}
+    cross join lateral (
       select min(taken_at) + (max(taken_at) - min(taken_at)) / 2 as at,
              min(mgdl) as lowest, round(avg(mgdl)) as mean, max(mgdl) as highest
       from ${readingsOf(id)} and taken_at >= start and taken_at < finish

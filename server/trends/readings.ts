@@ -9,3 +9,10 @@ export function readingsOf(userId: string): RawBuilder<unknown> {
 export function readingsIn(userId: string, { from, to }: Period): RawBuilder<unknown> {
   return sql`${readingsOf(userId)} and taken_at >= ${from} and taken_at < ${to}`;
 }
+
+/** Goes after `from`: a row of `start`, `finish` and `place` between each bound and the next. */
+export function spansBetween(bounds: string[]): RawBuilder<unknown> {
+  return sql`
+    unnest(${bounds.slice(0, -1)}::timestamptz[], ${bounds.slice(1)}::timestamptz[])
+    with ordinality as spans (start, finish, place)`;
+}

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { updateProfile } from '@/server/accounts/profile';
 import { startSession } from '@/server/accounts/sessions';
 import { purgeJob } from '@/server/privacy/purge';
 import { reportStore, subscribe } from '@/test/support/billing';
@@ -74,6 +75,33 @@ test('the member leaves feeds at once', async () => {
   await deleteAccount(author);
 
   expect(await reader.feed()).toEqual([]);
+});
+
+test('a change that was under way cannot bring back the profile', async () => {
+  const member = await server.member();
+  await deleteAccount(member);
+
+  const lateChange = updateProfile(server.db, member.user, { name: 'Robin' }, clock.now());
+
+  await expect(lateChange).rejects.toMatchObject({ code: 'not_found' });
+});
+
+test('a sign-in that was under way gives no working session', async () => {
+  const member = await server.member();
+  await deleteAccount(member);
+
+  const token = await startSession(server.db, member.id, clock.now());
+
+  expect((await createClient(server.url, token).get('/v1/me')).status).toBe(401);
+});
+
+test('the purge removes expired sessions, and no others', async () => {
+  const member = await server.member();
+  await startSession(server.db, member.id, new Date('2026-01-01'));
+
+  await purgeJob.run(server.services);
+
+  expect((await member.get('/v1/me/export.json')).data.sessions).toHaveLength(1);
 });
 
 test('their subscription can be restored to a new account', async () => {
