@@ -1,4 +1,4 @@
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type AliasedRawBuilder, type SelectQueryBuilder } from 'kysely';
 import {
   withRanks,
   type BoardRow,
@@ -14,11 +14,19 @@ const NEIGHBOURS = 2;
 /** Spelled as in the leaderboard's index, so that PostgreSQL uses it. */
 export const ON_BOARD = sql<boolean>`not has_left and not disqualified`;
 
-/** The rank of the outer query's participation. */
-export const RANK = sql<number | null>`case when not participations.disqualified then (
-  select count(*) + 1 from participations as other
-  where other.challenge_id = participations.challenge_id and other.total > participations.total and ${ON_BOARD}
-) end`;
+/** The rank of the outer query's participation. With `mostAhead`, counting stops there. */
+export function rankOfRow(
+  mostAhead: number | null = null,
+): AliasedRawBuilder<number | null, 'rank'> {
+  return sql<number | null>`case when not participations.disqualified then (
+    select count(*) + 1 from (
+      select from participations as other
+      where other.challenge_id = participations.challenge_id and other.total > participations.total
+        and ${ON_BOARD}
+      limit ${mostAhead}
+    ) as ahead
+  ) end`.as('rank');
+}
 
 /** A place on the board. The id orders equal totals, so pages neither repeat nor skip them. */
 interface BoardPlace {

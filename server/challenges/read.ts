@@ -1,10 +1,9 @@
 import { sql } from 'kysely';
-import { awardFor, type Badge } from '@/core/challenges/badges';
 import type { Challenge } from '@/core/challenges/challenge';
 import { phaseOf } from '@/core/challenges/schedule';
 import { localDay, shiftDay } from '@/core/time';
 import type { UserRow } from '@/server/accounts/tables';
-import { ON_BOARD, RANK } from '@/server/challenges/leaderboard';
+import { ON_BOARD, rankOfRow } from '@/server/challenges/leaderboard';
 import type { ChallengeRow } from '@/server/challenges/tables';
 import type { Db } from '@/server/database/connect';
 import { notFound } from '@/server/http/refusal';
@@ -31,7 +30,7 @@ function challengesSeenBy(db: Db, userId: string) {
     .select([
       'zone',
       'total',
-      RANK.as('rank'),
+      rankOfRow(),
       sql<number>`(select count(*) from participations where challenge_id = challenges.id and ${ON_BOARD})`.as(
         'participants',
       ),
@@ -103,18 +102,4 @@ export async function listMyRunningChallenges(
     .orderBy('title')
     .execute();
   return joined.map((seen) => describe(seen, user, now)).filter(({ phase }) => phase === 'running');
-}
-
-/** Worked out from the final boards, so a later disqualification, or its reversal, moves the medals. */
-export async function listBadges(db: Db, user: UserRow, now: Date): Promise<Badge[]> {
-  const joined = await challengesSeenBy(db, user.id)
-    .where('userId', '=', user.id)
-    .where('end', '<', oldestLiveDay(now))
-    .orderBy('end', 'desc')
-    .execute();
-  return joined.flatMap((seen) => {
-    const { id, title, kind, end, target, phase, me } = describe(seen, user, now);
-    const award = me && phase === 'final' && awardFor(me, target);
-    return award ? { challengeId: id, title, kind, end, total: me.total, award } : [];
-  });
 }

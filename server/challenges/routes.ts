@@ -3,6 +3,7 @@ import { badgeSchema } from '@/core/challenges/badges';
 import { challengeRulesSchema, challengeSchema } from '@/core/challenges/challenge';
 import { boardRowSchema, leaderboardSchema } from '@/core/challenges/leaderboard';
 import { progressSchema } from '@/core/challenges/progress';
+import { listBadges } from '@/server/challenges/badges';
 import { setCheckIn } from '@/server/challenges/checkIns';
 import { createChallenge, deleteChallenge, editChallenge } from '@/server/challenges/editor';
 import { listBoardRows, readLeaderboard } from '@/server/challenges/leaderboard';
@@ -10,7 +11,6 @@ import { joinChallenge, leaveChallenge } from '@/server/challenges/membership';
 import { readProgress } from '@/server/challenges/progress';
 import {
   findChallenge,
-  listBadges,
   listChallenges,
   listMyRunningChallenges,
   readChallenge,
@@ -120,7 +120,7 @@ export function challengeRoutes(api: Api, { db, now }: ServerServices): void {
       summary: 'My badges, newest first',
       response: { 200: z.object({ badges: z.array(badgeSchema) }) },
     },
-    handler: async ({ user }) => ({ badges: await listBadges(db, user, now()) }),
+    handler: async ({ user }) => ({ badges: await listBadges(db, user.id, now()) }),
   });
 
   api.post('/v1/challenges', {

@@ -1,7 +1,7 @@
 import { isFrozen } from '@/core/challenges/schedule';
 import { entriesOfType, type Entry } from '@/core/entries/entry';
 import { stepDayOf, stepsByDay } from '@/core/entries/steps';
-import { eachDay, periodOfDays, shiftDay } from '@/core/time';
+import { eachDay, localDay, periodOfDays, shiftDay } from '@/core/time';
 import { participations, type Participation } from '@/server/challenges/participations';
 import { updateTotal } from '@/server/challenges/totals';
 import type { Db } from '@/server/database/connect';
@@ -11,6 +11,8 @@ import { reviewBigDays } from '@/server/moderation/bigDays';
 
 /** Stored but not counted. Members east of an admin who moves the end are already living them. */
 const SPARE_DAYS = 2;
+/** Past the time for late syncs in every zone. */
+const SURELY_FROZEN_AFTER_DAYS = 7;
 
 function storedDays({ start, end }: Participation): string[] {
   return eachDay(start, shiftDay(end, SPARE_DAYS));
@@ -103,6 +105,7 @@ export async function updateChallengeTotals(
     .where('userId', '=', userId)
     .where('hasLeft', '=', false)
     .where('kind', '=', 'steps')
+    .where('end', '>', shiftDay(localDay(now, 'UTC'), -SURELY_FROZEN_AFTER_DAYS))
     .execute();
   for (const participation of joined) {
     if (isFrozen(participation, participation.zone, now)) continue;

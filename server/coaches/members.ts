@@ -15,11 +15,14 @@ function urgencyOf(column: string): RawBuilder<number> {
          else 4 end`;
 }
 
+/** Counts no more open flags than the member's page lists, so that years of them cost nothing. */
 export async function listCoachedMembers(db: Db, coachId: string): Promise<CoachedMember[]> {
+  const openFlags = sql`flags where user_id = users.id and seen_at is null`;
   const { rows } = await sql<CoachedMember>`
     select users.id, users.name, latest.value as last_glucose, latest.taken_at as last_glucose_at,
            open.count as open_flags,
-           case when open.lowest < ${LOW_BELOW_MGDL} then open.lowest else open.highest end as worst_mgdl
+           case when open.lowest < ${LOW_BELOW_MGDL} then open.lowest
+             else (select max(mgdl) from ${openFlags}) end as worst_mgdl
     from assignments
     join users on users.id = assignments.member_id and users.shares_logs
     left join lateral (
@@ -28,8 +31,8 @@ export async function listCoachedMembers(db: Db, coachId: string): Promise<Coach
       order by taken_at desc limit 1
     ) as latest on true
     cross join lateral (
-      select count(*), min(mgdl) as lowest, max(mgdl) as highest from flags
-      where user_id = users.id and seen_at is null
+      select count(*), min(mgdl) as lowest
+      from (select mgdl from ${openFlags} order by mgdl limit ${MAX_LISTED_FLAGS}) as counted
     ) as open
     where assignments.coach_id = ${coachId}
     order by ${urgencyOf('open.lowest')}, users.name, users.id

@@ -5,7 +5,7 @@ import type { HistoryItem, SensorDay } from '@/core/entries/history';
 import { IN_RANGE_UP_TO_MGDL, LOW_BELOW_MGDL } from '@/core/glucose/ranges';
 import { atLocalTime, eachDay, localDay, shiftDay } from '@/core/time';
 import type { Db } from '@/server/database/connect';
-import { entriesOf, newestEntries } from '@/server/entries/read';
+import { entriesOf, newestEntries, NOT_FROM_A_SENSOR } from '@/server/entries/read';
 import { toPage, type Page, type PageQuery } from '@/server/http/paging';
 import { readingsOf, spansBetween } from '@/server/trends/readings';
 
@@ -69,7 +69,7 @@ export async function listHistory(
     .execute();
   const others = await newestEntries(
     db,
-    entriesOf(db, person.id).where(sql<boolean>`not (type = 'glucose' and source = 'device')`),
+    entriesOf(db, person.id).where(NOT_FROM_A_SENSOR),
     // Nothing older than a full page of sensor days can be on this page.
     { ...withOneMore, type, from: days[limit]?.takenAt },
   );

@@ -13,6 +13,9 @@ import { notFound } from '@/server/http/refusal';
 
 export type EntryQuery = SelectQueryBuilder<Tables, 'entries', Entry>;
 
+/** Spelled as in its index, so that PostgreSQL uses it. */
+export const NOT_FROM_A_SENSOR = sql<boolean>`not (type = 'glucose' and source = 'device')`;
+
 /** Every read of whole entries starts here, so none can forget whose they are. */
 export function entriesOf(db: Db, userId: string): EntryQuery {
   return db

@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import { FILE_RECORD_PREFIX } from '@/core/devices/imports';
 import { PART_MARK } from '@/core/devices/records';
+import { inBatches } from '@/core/entries/batch';
 import type { Entry } from '@/core/entries/entry';
 import { lockUser } from '@/server/accounts/users';
 import type { Db } from '@/server/database/connect';
@@ -44,21 +45,21 @@ async function withdraw(
 ): Promise<number> {
   await lockUser(trx, userId);
   const { rows } = await idQuery.execute(trx);
-  const { removed, orphans } = await takeOutEntries(
-    trx,
-    userId,
-    rows.map((row) => row.id),
-  );
-  const added = await placeEntries(trx, userId, orphans);
-  await followEntryChanges(trx, userId, { added, removed }, now);
-  return removed.length;
+  let count = 0;
+  for (const ids of inBatches(rows.map((row) => row.id))) {
+    const { removed, orphans } = await takeOutEntries(trx, userId, ids);
+    const added = await placeEntries(trx, userId, orphans);
+    await followEntryChanges(trx, userId, { added, removed }, now);
+    count += removed.length;
+  }
+  return count;
 }
 
 function deviceRecordsOf(userId: string): RawBuilder<unknown> {
   return sql`(
-    select id, device_record_id from entries where ${ownedBy(userId)} and source = 'device'
+    select id, device_record_id, taken_at from entries where ${ownedBy(userId)} and source = 'device'
     union all
-    select id, device_record_id from hidden_entries where ${ownedBy(userId)}
+    select id, device_record_id, taken_at from hidden_entries where ${ownedBy(userId)}
   ) as records`;
 }
 
@@ -86,6 +87,7 @@ export function removeDeviceRecords(
 export function removeSyncedEntries(trx: Db, userId: string, now: Date): Promise<number> {
   const ids = sql<{ id: string }>`
     select id from ${deviceRecordsOf(userId)}
-    where not starts_with(coalesce(device_record_id, ''), ${FILE_RECORD_PREFIX})`;
+    where not starts_with(coalesce(device_record_id, ''), ${FILE_RECORD_PREFIX})
+    order by taken_at`;
   return withdraw(trx, userId, ids, now);
 }

@@ -6,7 +6,7 @@ import { doneSchema, idParamsSchema, type Api } from '@/server/http/api';
 import { adherenceTrend } from '@/server/medicines/adherence';
 import { listMedications, removeMedication, saveMedication } from '@/server/medicines/medications';
 import type { ServerServices } from '@/server/services';
-import { trendQuerySchema } from '@/server/trends/routes';
+import { trendQuerySchema } from '@/server/trends/query';
 
 export function medicineRoutes(api: Api, { db, now }: ServerServices): void {
   api.get('/v1/medications', {

@@ -1,10 +1,12 @@
 import type { Job } from '@/server/jobs/job';
 
-/** Every table that names a user follows this delete through its foreign key. */
+/** Removes expired sessions, and deleted accounts. Every table follows a user by its foreign key. */
 export const purgeJob: Job = {
   name: 'purge-deleted-accounts',
   cron: '0 * * * *',
-  async run({ db }) {
+  async run({ db, now }) {
+    await db.deleteFrom('sessions').where('expiresAt', '<=', now().toISOString()).execute();
+
     const due = await db
       .selectFrom('users')
       .select('id')

@@ -1,7 +1,8 @@
+import { sql } from 'kysely';
 import type { Person } from '@/core/accounts/user';
 import { entitlementOf, premiumPeriods } from '@/core/billing/entitlement';
 import { isOngoing, programDay, type Enrollment } from '@/core/programs/enrollment';
-import { DAYS_A_WEEK } from '@/core/programs/program';
+import { DAYS_A_WEEK, type Task } from '@/core/programs/program';
 import { localDay } from '@/core/time';
 import { billingFacts } from '@/server/billing/plan';
 import type { Db } from '@/server/database/connect';
@@ -12,7 +13,9 @@ export async function listEnrollments(db: Db, member: Person, now: Date): Promis
     .selectFrom('enrollments')
     .innerJoin('programs', 'programs.id', 'programId')
     .selectAll('enrollments')
-    .select(['title', 'weeks', 'tasks'])
+    .select(['title', 'weeks'])
+    // The tasks are large, and only those of an active program are needed.
+    .select(sql<Task[]>`case when state = 'active' then tasks else '[]' end`.as('tasks'))
     .where('userId', '=', member.id)
     .where('state', '<>', 'left')
     .orderBy('startDate', 'desc')

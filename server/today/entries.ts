@@ -3,7 +3,7 @@ import type { Person } from '@/core/accounts/user';
 import { entryTypeSchema, type Entry, type EntryType } from '@/core/entries/entry';
 import { atLocalTime, localDay, shiftDay } from '@/core/time';
 import type { Db } from '@/server/database/connect';
-import { entriesOf } from '@/server/entries/read';
+import { entriesOf, NOT_FROM_A_SENSOR } from '@/server/entries/read';
 
 /**
  * Entries rather than figures, so that the phone can count in what it has not sent yet.
@@ -17,9 +17,7 @@ export async function entriesForToday(
   const since = atLocalTime(shiftDay(localDay(now, timezone), -1), '00:00', timezone);
   const ofType = entriesOf(db, id).where('type', '=', sql<EntryType>`types.name`);
 
-  const recent = ofType
-    .where('takenAt', '>=', since)
-    .where(sql<boolean>`not (type = 'glucose' and source = 'device')`);
+  const recent = ofType.where('takenAt', '>=', since).where(NOT_FROM_A_SENSOR);
   const latest = ofType.orderBy('takenAt', 'desc').limit(1);
   const latestWeight = entriesOf(db, id)
     .where('type', '=', 'vital')

@@ -4,7 +4,7 @@ import type { Entry } from '@/core/entries/entry';
 import { periodOfDays, type Period } from '@/core/time';
 import type { CurvePoint, DayDetail } from '@/core/trends/day';
 import type { Db } from '@/server/database/connect';
-import { entriesOf } from '@/server/entries/read';
+import { entriesOf, NOT_FROM_A_SENSOR } from '@/server/entries/read';
 import { glucoseTrend } from '@/server/trends/glucoseTrend';
 import { answeredMeals } from '@/server/trends/meals';
 import { readingsIn } from '@/server/trends/readings';
@@ -39,7 +39,7 @@ async function markedEntries(
     .where('takenAt', '>=', from)
     .where('takenAt', '<', to);
   if (hasSensor) {
-    entries = entries.where(sql<boolean>`not (type = 'glucose' and source = 'device')`);
+    entries = entries.where(NOT_FROM_A_SENSOR);
   }
   return (await entries.orderBy('takenAt').execute()).filter(hasItsOwnTime);
 }

@@ -1,4 +1,4 @@
-import { DAY_MS, daySchema, HOUR_MS, instantSchema, msBetween } from '@/core/time';
+import { daySchema } from '@/core/time';
 import { dayDetailSchema } from '@/core/trends/day';
 import { glucoseTrendSchema, typicalDaySchema } from '@/core/trends/glucose';
 import { indicatorsSchema } from '@/core/trends/indicators';
@@ -11,21 +11,9 @@ import { dayDetail } from '@/server/trends/day';
 import { glucoseTrend } from '@/server/trends/glucoseTrend';
 import { indicators } from '@/server/trends/indicators';
 import { answeredMeals, responseToMeal } from '@/server/trends/meals';
+import { trendQuerySchema } from '@/server/trends/query';
 import { doctorReport } from '@/server/trends/report';
 import { typicalDay } from '@/server/trends/typicalDay';
-
-const MAX_TREND_DAYS = 366;
-
-// The extra hour is the one that a clock change can add.
-const MAX_PERIOD_MS = MAX_TREND_DAYS * DAY_MS + HOUR_MS;
-
-export const trendQuerySchema = memberQuerySchema
-  .extend({ from: instantSchema, to: instantSchema })
-  .refine(({ from, to }) => from < to, 'The period must end after it starts.')
-  .refine(
-    ({ from, to }) => msBetween(from, to) <= MAX_PERIOD_MS,
-    `A trend covers at most ${MAX_TREND_DAYS} days.`,
-  );
 
 export function trendRoutes(api: Api, { db, now }: ServerServices): void {
   api.get('/v1/trends/glucose', {

@@ -15,6 +15,10 @@ export const entries = `
   );
   -- With these columns included, a glucose trend is read from the index alone.
   create index entries_by_time on entries (user_id, type, taken_at) include (mgdl, source);
+  -- These two spare a read from stepping over a sensor's readings, or over years of other vitals.
+  create index entries_without_sensor on entries (user_id, type, taken_at)
+    where not (type = 'glucose' and source = 'device');
+  create index vitals_by_kind on entries (user_id, (value ->> 'kind'), taken_at) where type = 'vital';
   create unique index entries_by_device_record on entries (user_id, device_record_id)
     where device_record_id is not null;
 
@@ -30,5 +34,5 @@ export const entries = `
     unique (user_id, entry_id)
   );
   create index flags_by_time on flags (user_id, last_at);
-  create index flags_open on flags (user_id) include (mgdl) where seen_at is null;
+  create index flags_open on flags (user_id, mgdl) where seen_at is null;
 `;

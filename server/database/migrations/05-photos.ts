@@ -9,5 +9,6 @@ export const photos = `
   -- A JPEG does not compress, so PostgreSQL need not try.
   alter table photos alter jpeg set storage external;
 
+  create index on photos (user_id, created_at);
   create index entries_by_photo on entries (user_id, photo_url) where photo_url is not null;
 `;

@@ -41,6 +41,14 @@ test('marking flags seen leaves open one that was raised meanwhile', async () =>
   expect(await membersOf(coach)).toMatchObject([{ openFlags: 1, worstMgdl: 300 }]);
 });
 
+test('open flags are counted up to 100, and the worst is taken from them all', async () => {
+  const { member, coach } = await server.memberWithCoach();
+
+  await member.log(...Array.from({ length: 120 }, (_, index) => glucose(281 + index)));
+
+  expect(await membersOf(coach)).toMatchObject([{ openFlags: 100, worstMgdl: 400 }]);
+});
+
 test.each([
   ['the member stops sharing', ({ member }) => member.patch('/v1/me', { sharesLogs: false })],
   ['the member leaves them', ({ member, coach }) => member.delete(`/v1/me/coaches/${coach.id}`)],
