@@ -15,6 +15,7 @@ import { findLayout, type Layout } from '@/server/imports/layout';
 import { timeReadings, type FileReading } from '@/server/imports/readings';
 import { readRows } from '@/server/imports/rows';
 import { countSkips } from '@/server/imports/skips';
+import { slicesOf } from '@/server/imports/slices';
 
 const MAKERS: Record<Layout['format'], string> = { 'Dexcom Clarity': 'dexcom', LibreView: 'libre' };
 
@@ -29,11 +30,10 @@ async function readFile(
   { zone, dateOrder }: ImportOptions,
   now: Date,
 ): Promise<{ layout: Layout; readings: FileReading[]; skipped: SkippedRows[] }> {
-  // papaparse takes one kind of line end a file, and would join the rows that have another.
-  const text = new TextDecoder().decode(file).replace(/\r\n?/g, '\n');
-  const layout = findLayout(text);
+  const { value: firstSlice = '' } = await slicesOf(file).next();
+  const layout = findLayout(firstSlice);
   const skips = countSkips();
-  const { rows, dates } = await readRows(text, layout, skips);
+  const { rows, dates } = await readRows(file, layout, skips);
   const order = settleDateOrder(rows.length > 0 ? dates : [], dateOrder);
   const readings = await timeReadings(rows, { zone, order, now }, skips);
   return { layout, readings, skipped: skips.list() };

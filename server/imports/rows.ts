@@ -1,5 +1,4 @@
 import { Readable } from 'node:stream';
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import Papa from 'papaparse';
 import { MAX_MGDL, MIN_MGDL, type GlucoseValue } from '@/core/entries/values';
 import { toMgdl, type GlucoseUnit } from '@/core/glucose/units';
@@ -8,8 +7,8 @@ import { Refusal } from '@/server/http/refusal';
 import { readStamp, type Stamp } from '@/server/imports/dates';
 import type { Layout } from '@/server/imports/layout';
 import type { Skips } from '@/server/imports/skips';
+import { slicesOf } from '@/server/imports/slices';
 
-const SLICE_CHARACTERS = 128 * 1024;
 const LONGEST_VALUE = 24;
 
 const SENSOR_LOW: GlucoseValue = { mgdl: 40, context: 'random', beyondSensor: 'low' };
@@ -40,22 +39,14 @@ function isSensorEvent(cell: (column: number) => string, { dexcom }: Layout): bo
   );
 }
 
-async function* slicesOf(text: string): AsyncGenerator<string> {
-  for (let start = 0; start < text.length; start += SLICE_CHARACTERS) {
-    yield text.slice(start, start + SLICE_CHARACTERS);
-    await letOthersRun();
-  }
-}
-
-/** Parses a slice at a time, so that other members' requests are answered in between. */
 function eachRow(
-  text: string,
+  file: Uint8Array,
   delimiter: string,
   visit: (cells: string[], row: number) => void,
 ): Promise<void> {
   let row = 0;
   return new Promise((resolve, reject) => {
-    Papa.parse<string[]>(Readable.from(slicesOf(text)), {
+    Papa.parse<string[]>(Readable.from(slicesOf(file)), {
       delimiter,
       chunk({ data, errors }) {
         for (const cells of data) visit(cells, ++row);
@@ -72,14 +63,14 @@ function eachRow(
 
 /** The file's sensor readings, and the dates of all its rows, since any of them can show their order. */
 export async function readRows(
-  text: string,
+  file: Uint8Array,
   layout: Layout,
   skips: Skips,
 ): Promise<{ rows: ReadingRow[]; dates: Set<string> }> {
   const rows: ReadingRow[] = [];
   const dates = new Set<string>();
 
-  await eachRow(text, layout.delimiter, (cells, row) => {
+  await eachRow(file, layout.delimiter, (cells, row) => {
     if (row <= layout.headerRow || cells.every((each) => each.trim() === '')) return;
     const cell = (column: number): string => cells[column]?.trim() ?? '';
     const stamp = readStamp(cell(layout.time));
