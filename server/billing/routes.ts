@@ -6,6 +6,7 @@ import { endGrant, grantPremium } from '@/server/billing/grants';
 import { readEntitlement } from '@/server/billing/plan';
 import { storePurchases, verifyProofs } from '@/server/billing/proofs';
 import { doneSchema, idParamsSchema, type Api } from '@/server/http/api';
+import { announceChange } from '@/server/realtime/rooms';
 import type { ServerServices } from '@/server/services';
 
 const proofsSchema = z.object({
@@ -43,6 +44,7 @@ export function billingRoutes(api: Api, { db, now, purchaseVerifier }: ServerSer
     },
     handler: async ({ params, body }) => {
       await grantPremium(db, await findUser(db, params.id), body.lastDay, now());
+      announceChange(api.io, [params.id], 'me');
       return {};
     },
   });
@@ -56,6 +58,7 @@ export function billingRoutes(api: Api, { db, now, purchaseVerifier }: ServerSer
     },
     handler: async ({ params }) => {
       await endGrant(db, params.id, now());
+      announceChange(api.io, [params.id], 'me');
       return {};
     },
   });

@@ -2,6 +2,7 @@ import { accountCode } from '@/core/accounts/directory';
 import { planSeenBy } from '@/test/support/billing';
 import { clock } from '@/test/support/clock';
 import { setUpServer } from '@/test/support/server';
+import { nextEvent, openSocket } from '@/test/support/sockets';
 
 const server = setUpServer();
 const grant = async (member, lastDay) =>
@@ -36,6 +37,15 @@ test('a grant can be ended at once', async () => {
   await admin.delete(`/v1/people/${member.id}/grant`);
 
   expect(await planSeenBy(member)).toBe('free');
+});
+
+test("the member's open app hears of a grant", async () => {
+  const member = await server.member();
+  const change = nextEvent(await openSocket(server, member), 'changed');
+
+  await grant(member, '2027-12-31');
+
+  expect(await change).toBe('me');
 });
 
 test('a date that has passed is refused', async () => {
