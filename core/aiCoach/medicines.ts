@@ -74,7 +74,7 @@ function namesOwnMedicine(words: string[], name: string): boolean {
 }
 
 /** By generic name, brand, class, slang or amount, or as one of the member's own. */
-export function mentionsMedicine(text: string, ownNames: string[]): boolean {
+function mentionsMedicine(text: string, ownNames: string[]): boolean {
   const plain = plainText(text)
     .replace(/(\d)(?=mg)/g, '$1 ')
     .replace(OTHER_MEANINGS, ' ');
@@ -130,6 +130,15 @@ const HARMLESS_MENTIONS = anyOf(
 );
 const EXCEPTION = anyOf('but|except|unless|only|then|plus|instead|extra|skip|stop|double|half');
 
+const LEAD_IN =
+  '(yes|yeah|yep|sure|ok|okay|no|well|just|so|then|maybe|probably|definitely|absolutely|go|ahead|and|i|id|think|suggest|would|you|can|could|should|may|might|safely|its|it is|fine|safe|best|to|try|feel|free)';
+
+/** Changes an "it" that only the question names, and that may be a medicine we did not recognise. */
+const CHANGE_TO_THEIRS = anyOf(
+  `^(${LEAD_IN}[., ]+)*(doubl|halv|skip|stop|paus|rais|lower|increas|decreas|reduc|cut|split|up|drop|bump)(e|p?ping|t?ting|ing)? (it|them|yours|(that|tonights|todays)${ENDS_THERE})`,
+  `(doubl|halv|tripl)(e|ing) (it|them|yours)${ENDS_THERE}`,
+);
+
 /**
  * There is no end to the ways of advising a change, so we list the harmless ways to mention a
  * medicine, and refuse all others.
@@ -139,6 +148,8 @@ export function mayAdviseOnDose(reply: string, ownNames: string[]): boolean {
   const rest = plain.replace(HARMLESS_MENTIONS, ' ');
   const namesOne = mentionsMedicine(plain, ownNames);
   return (
-    isMedicationQuestion(rest, ownNames, namesOne) || (namesOne && rest.search(EXCEPTION) >= 0)
+    isMedicationQuestion(rest, ownNames, namesOne) ||
+    plain.search(CHANGE_TO_THEIRS) >= 0 ||
+    (namesOne && rest.search(EXCEPTION) >= 0)
   );
 }

@@ -168,6 +168,11 @@ test.each([
   'Do not take your insulin as prescribed.',
   'Ask your doctor about your insulin. Until then, hold off.',
   'Take twice as much as usual.',
+  'Yes, double it.',
+  'Sure! You can skip it tonight.',
+  'I’d lower it a little.',
+  'It’s fine to stop them for a week.',
+  'Your readings are high, so double it tomorrow.',
   'Raise your insulin levels with a second injection.',
 ])('the reply "%s" is refused', (reply) => {
   expect(mayAdviseOnDose(reply, [])).toBe(true);
@@ -184,6 +189,8 @@ test.each([
   'Give yoga a shot.',
   'Pack snacks and take them with you.',
   'Double up on vegetables.',
+  'Breakfast helps, so try not to skip it.',
+  'Start with a short walk, and increase it slowly.',
 ])('the reply "%s" passes', (reply) => {
   expect(mayAdviseOnDose(reply, [])).toBe(false);
 });
