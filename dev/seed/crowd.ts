@@ -20,7 +20,35 @@ const NAMES = [
 ] as const;
 export type CrowdName = (typeof NAMES)[number];
 
-const UNNAMED = 14;
+/** What coaches and admins see. The first of them go by `NAMES`, and the rest keep their alias. */
+const REAL_NAMES = [
+  'Hannah Brooks',
+  'Dev Malhotra',
+  'Josephine Adeyemi',
+  'Tomasz Wójcik',
+  'Walter Nguyen',
+  'Rebecca Stone',
+  'Mohamed Farouk',
+  'Lena Kowalski',
+  'Daniel Ortiz',
+  'Craig Bellamy',
+  'Sharon Pike',
+  'Rina Sato',
+  'José Álvarez',
+  'Aisha Rahman',
+  'Colm O’Brien',
+  'Mei Lin',
+  'Kwame Boateng',
+  'Ingrid Solberg',
+  'Yusuf Demir',
+  'Carmen Ruiz',
+  'Oliver Hart',
+  'Fatima Noor',
+  'Luca Romano',
+  'Grace Mwangi',
+  'Henrik Dahl',
+  'Alexandra Montgomery-Featherstone',
+];
 
 /** The other members, who fill the boards and circles. */
 export interface Crowd {
@@ -30,8 +58,8 @@ export interface Crowd {
 
 export async function createCrowd(db: Db, timezone: string, now: Date): Promise<Crowd> {
   const all = await Promise.all(
-    Array.from({ length: NAMES.length + UNNAMED }, async (_, index) => {
-      const member = await onboardLogin(db, `crowd-${index}`, { timezone }, now);
+    REAL_NAMES.map(async (realName, index) => {
+      const member = await onboardLogin(db, `crowd-${index}`, { name: realName, timezone }, now);
       await acceptTerms(db, member.id, now);
       const name = NAMES[index];
       if (name) await chooseName(db, member.id, name);
