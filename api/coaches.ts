@@ -50,8 +50,8 @@ export function useRoster(): UseQueryResult<{ coaches: RosterCoach[] }> {
   return useRead(COACHES_KEY, '/v1/coaches');
 }
 
-export function useDecideApplication(coachId: string): Write<boolean> {
-  return useWrite([COACHES_KEY], (http, isApproved: boolean) =>
+export function useDecideApplication(coachId: string, isApproved: boolean): Write {
+  return useWrite([COACHES_KEY], (http) =>
     http.put(`/v1/coaches/${coachId}/approval`, { isApproved }),
   );
 }

@@ -1,10 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useMarkReviewed, useReportedReplies } from '@/api/aiCoach';
 import { Quote } from '@/components/community/Quote';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ListRow } from '@/components/ui/ListRow';
 import { PagedList } from '@/components/ui/PagedList';
 import { useErrorToast } from '@/components/ui/useErrorToast';
 import { useNow } from '@/context/clock';
@@ -42,18 +40,6 @@ export function ReportedReplies(): ReactNode {
         title: 'Nothing to review',
         text: 'A reply that a member reports shows here, without their name or the rest of their chat.',
       }}
-    />
-  );
-}
-
-export function ReportedRepliesRow(): ReactNode {
-  return (
-    <ListRow
-      icon="sparkles-outline"
-      tone="orange"
-      title="AI replies"
-      detail="Review what members reported"
-      onPress={() => router.push('/admin/ai-replies')}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { requiredText } from '@/core/text';
+import { plural } from '@/core/wording';
 
 export const specialtySchema = z.enum(['doctor', 'nutrition', 'fitness'], 'Choose a specialty.');
 export type Specialty = z.infer<typeof specialtySchema>;
@@ -43,3 +44,7 @@ export const rosterCoachSchema = coachSchema.extend({
   memberCount: z.number(),
 });
 export type RosterCoach = z.infer<typeof rosterCoachSchema>;
+
+export function describeCaseload(coach: RosterCoach): string {
+  return `${titleOf(coach)} · ${plural(coach.memberCount, 'member')}`;
+}

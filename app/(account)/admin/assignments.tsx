@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useWaitingMembers } from '@/api/coaches';
 import { PeopleSearch } from '@/components/accounts/PeopleSearch';
-import { AssignSheet } from '@/components/coaches/AssignSheet';
+import { AssignSheet } from '@/components/admin/AssignSheet';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useRoster } from '@/api/coaches';
-import { Roster } from '@/components/coaches/Roster';
+import { Roster } from '@/components/admin/Roster';
 import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 

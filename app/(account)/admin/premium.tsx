@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { PeopleSearch } from '@/components/accounts/PeopleSearch';
-import { GrantSheet } from '@/components/billing/GrantSheet';
+import { GrantSheet } from '@/components/admin/GrantSheet';
 import { Screen } from '@/components/ui/Screen';
 import type { ListedPerson } from '@/core/accounts/directory';
 

@@ -8,8 +8,10 @@ import { ErrorNotice } from '@/components/ui/Notice';
 import { Picker } from '@/components/ui/pickers';
 import { Sheet } from '@/components/ui/Sheet';
 import { useLocalDay } from '@/context/clock';
+import { useShowToast } from '@/context/toasts';
 import type { ListedPerson } from '@/core/accounts/directory';
 import { shiftDay } from '@/core/time';
+import { formatDay } from '@/core/wording';
 
 const USUAL_GRANT_DAYS = 90;
 
@@ -23,6 +25,19 @@ export function GrantSheet({
   const today = useLocalDay(useMe().timezone);
   const [lastDay, setLastDay] = useState(shiftDay(today, USUAL_GRANT_DAYS));
   const grant = useGrantPremium(person.id);
+  const showToast = useShowToast();
+
+  function grantThrough(day: string | null): void {
+    grant.mutate(day, {
+      onSuccess: () => {
+        onClose();
+        showToast({
+          text: day ? `Premium granted through ${formatDay(day, 'MMM d, yyyy')}` : 'Grant ended',
+        });
+      },
+    });
+  }
+
   return (
     <Sheet title={person.name} onClose={onClose}>
       <Field
@@ -37,14 +52,14 @@ export function GrantSheet({
       <Button
         label="Grant Premium"
         isBusy={grant.isPending}
-        onPress={() => grant.mutate(lastDay, { onSuccess: onClose })}
+        onPress={() => grantThrough(lastDay)}
       />
       {person.plan === 'premium' && (
         <Button
           label="End the grant now"
           variant="plain"
           tone="danger"
-          onPress={() => grant.mutate(null, { onSuccess: onClose })}
+          onPress={() => grantThrough(null)}
         />
       )}
     </Sheet>
