@@ -10,6 +10,7 @@ import { OfflineNotice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useNow } from '@/context/clock';
 import type { Conversation } from '@/core/chat/message';
+import { matchesName } from '@/core/coaches/nameSearch';
 import { describeAge } from '@/core/wording';
 
 const PAGE_SIZE = 20;
@@ -19,13 +20,19 @@ function Chats({ conversations }: { conversations: Conversation[] }): ReactNode 
   const [search, setSearch] = useState('');
   const [shown, setShown] = useState(PAGE_SIZE);
   const found = conversations
-    .filter(({ otherName }) => otherName.toLowerCase().includes(search.trim().toLowerCase()))
+    .filter(({ otherName }) => matchesName(otherName, search))
     .sort((a, b) => Math.sign(b.unread) - Math.sign(a.unread));
   return (
     <>
       <OfflineNotice text="New messages will not show until you reconnect." />
-      {conversations.length > PAGE_SIZE && (
-        <Input label="Find a chat" value={search} onChangeText={setSearch} inputMode="search" />
+      {(conversations.length > PAGE_SIZE || search !== '') && (
+        <Input
+          label="Find a chat"
+          value={search}
+          onChangeText={setSearch}
+          inputMode="search"
+          autoCorrect={false}
+        />
       )}
       <Text variant="small" tone="neutral">
         {found.length === 0

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import type { CoachedMember } from '@/core/coaches/member';
+import { MAX_LISTED_FLAGS, type CoachedMember } from '@/core/coaches/member';
 import { describeReading } from '@/core/entries/describe';
 import type { GlucoseUnit } from '@/core/glucose/units';
 import { describeAge, plural } from '@/core/wording';
@@ -29,7 +29,9 @@ export function MemberRow({
     <Column gap="xxs" style={{ alignItems: 'flex-end' }}>
       <RangeTag mgdl={worstMgdl} />
       <Text variant="small" tone="neutral">
-        {plural(openFlags, 'flag')}
+        {openFlags < MAX_LISTED_FLAGS
+          ? plural(openFlags, 'flag')
+          : `${MAX_LISTED_FLAGS - 1}+ flags`}
       </Text>
     </Column>
   );

@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Loaded } from '@/components/ui/Loaded';
 import { Section } from '@/components/ui/Section';
+import type { Conversation } from '@/core/chat/message';
 import { titleOf } from '@/core/coaches/coach';
 
 function NoCoachRow(): ReactNode {
@@ -17,7 +18,7 @@ function NoCoachRow(): ReactNode {
         icon="hourglass-outline"
         tone="neutral"
         title="Waiting for a coach"
-        detail="Today will tell you when one is assigned."
+        detail="You will see it on the Today tab once you have one."
       />
     );
   }
@@ -33,7 +34,11 @@ function NoCoachRow(): ReactNode {
 
 /** Also lists a former coach, whose messages can still be read. */
 export function MyCoaches(): ReactNode {
+  const me = useMe();
   const coaches = useMyCoaches().data?.coaches;
+  // A coach has the chats with their members in coach mode. A former coach has only this list.
+  const isListed = ({ memberId }: Conversation): boolean =>
+    memberId === me.id || me.role === 'member';
 
   function describe(coachId: string): string {
     const coach = coaches?.find(({ id }) => id === coachId);
@@ -46,8 +51,8 @@ export function MyCoaches(): ReactNode {
       <Loaded query={useConversations()}>
         {(conversations) => (
           <Card isList>
-            {(coaches ?? conversations).length === 0 && <NoCoachRow />}
-            {conversations.map((each) => (
+            {(coaches ?? conversations.filter(isListed)).length === 0 && <NoCoachRow />}
+            {conversations.filter(isListed).map((each) => (
               <ConversationRow key={each.id} conversation={each} about={describe(each.otherId)} />
             ))}
           </Card>

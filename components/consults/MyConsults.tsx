@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useConsults } from '@/api/consults';
+import { useMe } from '@/api/me';
 import { WithCalls } from '@/components/calls/WithCalls';
 import { ConsultCard } from '@/components/consults/ConsultCard';
 import { EarlierConsults } from '@/components/consults/EarlierConsults';
@@ -15,7 +16,8 @@ import { soonestFirst } from '@/core/consults/hours';
 export function MyConsults(): ReactNode {
   const query = useConsults();
   const now = useNow();
-  const consults = query.data ?? [];
+  const me = useMe();
+  const consults = query.data?.filter(({ memberId }) => memberId === me.id) ?? [];
   const coming = soonestFirst(consults.filter((consult) => isActive(consult, now)));
   return (
     <>

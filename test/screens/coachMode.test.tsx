@@ -77,3 +77,17 @@ test('a member with the app open is told of a new coach', async () => {
 
   await expectToSee('Dr. Ito is now your doctor');
 });
+
+test('a coach who also logs can book a consult of their own', async () => {
+  await phone.openAs(await server.coach(), '/coach');
+
+  await tap('My care');
+
+  await expectToSee('Book consult');
+});
+
+test('a link to an admin screen takes a member to Today', async () => {
+  await phone.openAs(await server.member(), '/admin/programs/new');
+
+  await eventually(() => expect(phone.app.getPathname()).toBe('/'));
+});
