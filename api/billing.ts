@@ -3,18 +3,20 @@ import { useCallback, useEffect } from 'react';
 import { useAccount } from '@/api/account';
 import { isFinal } from '@/api/http';
 import { useShelf } from '@/api/kept';
-import { ME_KEY } from '@/api/me';
+import { ME_KEY, useMe } from '@/api/me';
 import { PEOPLE_KEY } from '@/api/people';
 import { refreshReads } from '@/api/refresh';
 import { useRead, useWrite, type Write } from '@/api/requests';
 import { keepSending } from '@/api/retryLoop';
+import { useNow } from '@/context/clock';
 import { useServices } from '@/context/services';
 import type { Entitlement } from '@/core/billing/entitlement';
+import { MINUTE_MS } from '@/core/time';
 import type { Billing, StorePlan } from '@/services/billing';
 import { UNREPORTED_PROOFS } from '@/storage/billing';
 
-export function useEntitlement(): UseQueryResult<Entitlement> {
-  return useRead(ME_KEY, '/v1/billing');
+export function useEntitlement(options?: { enabled: boolean }): UseQueryResult<Entitlement> {
+  return useRead(ME_KEY, '/v1/billing', options);
 }
 
 export function useStorePlans(billing: Billing): UseQueryResult<StorePlan[]> {
@@ -34,8 +36,34 @@ function useReportProofs(): (proofs: string[]) => Promise<Entitlement> {
   );
 }
 
-/** Tells the server what the store says, on each open and until a new purchase has reached it. */
+/** When Premium's date passes with the app open, finds out whether it was renewed or has ended. */
+function useRenewalCheck(): void {
+  const { billing } = useServices();
+  const queryClient = useQueryClient();
+  const report = useReportProofs();
+  const now = useNow().toISOString();
+  const isPremium = useMe().plan === 'premium';
+  const endsAt = useEntitlement({ enabled: isPremium }).data?.date;
+
+  useQuery({
+    queryKey: ['renewalCheck'],
+    enabled: Boolean(isPremium && endsAt && endsAt <= now),
+    // The phone's clock may be ahead of the server's.
+    refetchInterval: MINUTE_MS,
+    queryFn: async () => {
+      await billing
+        ?.entitlement()
+        .then(report)
+        .catch(() => {});
+      await refreshReads(queryClient, ME_KEY);
+      return null;
+    },
+  });
+}
+
+/** Tells the server what the store says: on each open, at each renewal, and until a new purchase has reached it. */
 export function usePurchaseReporter(): void {
+  useRenewalCheck();
   const { billing } = useServices();
   const unreported = useShelf(UNREPORTED_PROOFS);
   const report = useReportProofs();

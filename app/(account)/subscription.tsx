@@ -7,15 +7,29 @@ import { PurchaseHistory } from '@/components/billing/PurchaseHistory';
 import { Button } from '@/components/ui/Button';
 import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
+import type { SubscriptionState } from '@/core/billing/entitlement';
+
+const PAYWALL_LABELS: Record<SubscriptionState, string | null> = {
+  none: 'Get Premium',
+  pending: null,
+  active: 'Change plan',
+  cancelled: 'Keep Premium',
+  grace: 'Change plan',
+  // The store is still trying to collect, so buying again could charge twice.
+  onHold: null,
+  expired: 'Get Premium',
+  refunded: 'Get Premium',
+  granted: null,
+};
 
 export default function SubscriptionRoute(): ReactNode {
   const entitlement = useEntitlement();
-  const canBuy = entitlement.data && !['granted', 'pending'].includes(entitlement.data.state);
-  const label = entitlement.data?.plan === 'premium' ? 'Change plan' : 'Get Premium';
+  const label = entitlement.data && PAYWALL_LABELS[entitlement.data.state];
+
   return (
     <Screen
       title="Your plan"
-      footer={canBuy && <Button label={label} onPress={() => router.push('/paywall')} />}
+      footer={label && <Button label={label} onPress={() => router.push('/paywall')} />}
     >
       <Loaded query={entitlement}>
         {({ purchases }) => (

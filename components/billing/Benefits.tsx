@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
+import { FREE_MESSAGES_A_DAY } from '@/core/aiCoach/exchange';
 
 export function Benefits(): ReactNode {
   return (
@@ -20,10 +21,16 @@ export function Benefits(): ReactNode {
           title="Video consults"
           detail="30 minutes, at a time you pick"
         />
+        <ListRow
+          icon="sparkles-outline"
+          tone="orange"
+          title="More of the AI coach"
+          detail="No daily limit on messages"
+        />
       </Card>
       <Text variant="small" tone="neutral">
-        Always free: logging, alerts, trends, the community, one free program and 20 AI coach
-        messages a day.
+        Always free: logging, alerts, trends, the community, one free program and{' '}
+        {FREE_MESSAGES_A_DAY} AI coach messages a day.
       </Text>
     </>
   );

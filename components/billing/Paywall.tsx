@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import {
   useCheckout,
+  useEntitlement,
   useStorePlans,
   type CheckoutRequest,
   type CheckoutResult,
@@ -19,6 +20,7 @@ import { Text } from '@/components/ui/Text';
 import type { ToneName } from '@/constants/theme';
 import { useIsOnline } from '@/context/connection';
 import { useShowToast } from '@/context/toasts';
+import { renewingPeriod } from '@/core/billing/entitlement';
 import type { Billing, StorePlan } from '@/services/billing';
 
 const STORE_UNREACHABLE = 'The store cannot be reached. Please try again in a moment.';
@@ -39,12 +41,15 @@ const RESULT_NOTICES: Partial<Record<CheckoutResult, { tone: ToneName; text: str
 
 export function Paywall({ billing }: { billing: Billing }): ReactNode {
   const isPremium = useMe().plan === 'premium';
+  const entitlement = useEntitlement().data;
   const isOnline = useIsOnline();
   const showToast = useShowToast();
   const plans = useStorePlans(billing);
   const checkout = useCheckout(billing);
   const [picked, setPicked] = useState<StorePlan>();
-  const plan = picked ?? plans.data?.[0];
+  const renewing = entitlement && renewingPeriod(entitlement);
+  const current = plans.data?.find(({ period }) => period === renewing);
+  const plan = picked ?? plans.data?.find((each) => each !== current) ?? current;
   const notice = checkout.data && RESULT_NOTICES[checkout.data];
   // A second tap can land before the button has re-rendered as busy.
   const isUnderWay = useRef(false);
@@ -68,9 +73,13 @@ export function Paywall({ billing }: { billing: Billing }): ReactNode {
       <ErrorNotice error={checkout.error} />
       {plan && (
         <Button
-          label={`${isPremium ? 'Switch to' : 'Buy for'} ${plan.price} a ${plan.period}`}
+          label={
+            plan.id === current?.id
+              ? 'This is your plan'
+              : `${renewing ? 'Switch to' : 'Buy for'} ${plan.price} a ${plan.period}`
+          }
           isBusy={checkout.isPending}
-          isDisabled={!isOnline}
+          isDisabled={!isOnline || plan.id === current?.id}
           onPress={() => start({ action: isPremium ? 'changePlan' : 'buy', planId: plan.id })}
         />
       )}
@@ -102,9 +111,9 @@ export function Paywall({ billing }: { billing: Billing }): ReactNode {
   );
 
   return (
-    <Screen title="Get Premium" leave="close" footer={footer}>
+    <Screen title={renewing ? 'Change plan' : 'Get Premium'} leave="close" footer={footer}>
       <OfflineNotice text="Reconnect to buy or restore." />
-      <Benefits />
+
       {isOnline && plans.isPending && <Spinner />}
       {isOnline && !plans.isPending && !plan && (
         <Notice
@@ -116,11 +125,11 @@ export function Paywall({ billing }: { billing: Billing }): ReactNode {
       <PlanChoice plans={plans.data ?? []} chosen={plan} onChoose={setPicked} />
       {plan && (
         <Text variant="small" tone="neutral">
-          Your store account is charged {plan.price} now and each {plan.period} until you cancel.
-          Cancel in your store’s settings at least a day before it renews, and keep Premium to the
-          end of what you paid for.
+          Your store account is charged {plan.price} each {plan.period} until you cancel there, at
+          least a day before it renews. You keep what you have paid for.
         </Text>
       )}
+      <Benefits />
     </Screen>
   );
 }

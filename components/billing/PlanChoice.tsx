@@ -11,11 +11,14 @@ import type { StorePlan } from '@/services/billing';
 interface PlanChoiceProps {
   plans: StorePlan[];
   chosen?: StorePlan;
+  /** The one that the member already pays for. */
+  current?: StorePlan;
   onChoose: (plan: StorePlan) => void;
 }
 
-export function PlanChoice({ plans, chosen, onChoose }: PlanChoiceProps): ReactNode {
+export function PlanChoice({ plans, chosen, current, onChoose }: PlanChoiceProps): ReactNode {
   const styles = useStyles();
+  if (plans.length === 0) return null;
   return (
     <Row role="radiogroup">
       {plans.map((plan) => {
@@ -39,7 +42,7 @@ export function PlanChoice({ plans, chosen, onChoose }: PlanChoiceProps): ReactN
             </Row>
             <Text variant="heading">{plan.price}</Text>
             <Text variant="small" tone="neutral">
-              a {plan.period}
+              {plan.id === current?.id ? `a ${plan.period} · Your plan` : `a ${plan.period}`}
             </Text>
           </Tappable>
         );
@@ -51,6 +54,7 @@ export function PlanChoice({ plans, chosen, onChoose }: PlanChoiceProps): ReactN
 const useStyles = themedStyles(({ colors, tones }) => ({
   plan: {
     flex: 1,
+    alignSelf: 'stretch',
     padding: space.sm + space.xs,
     borderRadius: radii.lg,
     borderWidth: space.xxs,

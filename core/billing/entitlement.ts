@@ -73,6 +73,12 @@ export function entitlementOf(facts: BillingFacts, now: Date): Entitlement {
   return { plan: 'free', state, date: last.date, purchases };
 }
 
+/** How often the store will charge again, if it will. */
+export function renewingPeriod({ state, purchases }: Entitlement): Purchase['period'] | undefined {
+  if (state !== 'active' && state !== 'grace') return undefined;
+  return purchases.find(({ status }) => status === state)?.period;
+}
+
 /** When the member had premium. The periods may overlap. */
 export function premiumPeriods({ purchases, grants }: BillingFacts): Period[] {
   const charges = purchases.filter(({ status }) => status !== 'pending');

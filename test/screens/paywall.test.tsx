@@ -136,3 +136,13 @@ test('with no store adapter, the Paywall says that purchases are unavailable', a
 
   await expectToSee('Purchases are unavailable');
 });
+
+test('a subscriber who changes plan is offered the other one', async () => {
+  await store.purchase('monthly');
+  await phone.openAs(member, '/subscription');
+
+  await tap('Change plan');
+  await tap('Switch to $79.99 a year');
+
+  await expectToSee('Plan changed');
+});
