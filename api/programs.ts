@@ -32,6 +32,12 @@ export function useChangeEnrollment(id: string): Write<EnrollmentState> {
   );
 }
 
+export function useLeaveProgram(enrollmentId: string): Write {
+  return useWrite([PROGRAMS_KEY], (http) =>
+    http.patch(`/v1/enrollments/${enrollmentId}`, { state: 'left' }),
+  );
+}
+
 export function useTickTask(enrollmentId: string, taskId: string): Write<boolean> {
   return useWrite([PROGRAMS_KEY], (http, isDone: boolean) =>
     http.put(`/v1/enrollments/${enrollmentId}/tasks/${taskId}`, { isDone }),

@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { refusalOf } from '@/api/http';
-import { useChangeEnrollment } from '@/api/programs';
+import { useChangeEnrollment, useLeaveProgram } from '@/api/programs';
+import { AskFirst } from '@/components/ui/AskFirst';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/layout';
 import { ErrorNotice } from '@/components/ui/Notice';
-import { ConfirmSheet } from '@/components/ui/Sheet';
 import type { Enrollment } from '@/core/programs/enrollment';
 
 export function EnrollmentButtons({ enrollment }: { enrollment: Enrollment }): ReactNode {
   const change = useChangeEnrollment(enrollment.id);
-  const [isLeaving, setIsLeaving] = useState(false);
+  const leave = useLeaveProgram(enrollment.id);
   const isPaused = enrollment.state === 'paused';
   const isLastDay = enrollment.day === enrollment.dayCount;
 
@@ -24,13 +24,14 @@ export function EnrollmentButtons({ enrollment }: { enrollment: Enrollment }): R
     <>
       <ErrorNotice error={change.error} />
       <Row>
-        <Button
-          label="Leave"
-          variant="soft"
-          tone="danger"
-          fills
-          onPress={() => setIsLeaving(true)}
-        />
+        <AskFirst
+          title="Leave this program?"
+          text="If you join again, you start from day 1. Pausing keeps your place."
+          confirmLabel="Leave program"
+          write={leave}
+        >
+          {(ask) => <Button label="Leave" variant="soft" tone="danger" fills onPress={ask} />}
+        </AskFirst>
         {isPaused && (
           <Button
             label="Resume"
@@ -57,16 +58,6 @@ export function EnrollmentButtons({ enrollment }: { enrollment: Enrollment }): R
           />
         )}
       </Row>
-      {isLeaving && (
-        <ConfirmSheet
-          title="Leave this program?"
-          text="If you join again, you start from day 1. Pausing keeps your place."
-          confirm={{ label: 'Leave program', onPress: () => change.mutate('left') }}
-          isBusy={change.isPending}
-          error={change.error}
-          onClose={() => setIsLeaving(false)}
-        />
-      )}
     </>
   );
 }

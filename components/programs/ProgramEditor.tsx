@@ -6,6 +6,8 @@ import { MultiChoiceField, SwitchField, TextField } from '@/components/forms/fie
 import { FormScreen } from '@/components/forms/FormScreen';
 import { goBack } from '@/components/navigation/goBack';
 import { TasksField } from '@/components/programs/TasksField';
+import { Card } from '@/components/ui/Card';
+import { useShowToast } from '@/context/toasts';
 import { CONDITION_LABELS, GOAL_LABELS } from '@/core/accounts/user';
 import { typedCount } from '@/core/numbers';
 import {
@@ -30,6 +32,7 @@ const BLANK: ProgramDraft = {
 
 export function ProgramEditor({ program }: { program?: Program }): ReactNode {
   const save = useSaveProgram(program?.id);
+  const showToast = useShowToast();
   const before = program ?? BLANK;
   const form = useForm({
     resolver: zodResolver(schema),
@@ -39,22 +42,28 @@ export function ProgramEditor({ program }: { program?: Program }): ReactNode {
     <FormScreen
       title={program ? 'Edit program' : 'New program'}
       form={form}
-      onSubmit={(draft) => save.mutateAsync(draft).then(goBack)}
+      onSubmit={async (draft) => {
+        await save.mutateAsync(draft);
+        goBack();
+        showToast({ text: 'Program saved' });
+      }}
     >
       <TextField name="title" label="Title" />
       <TextField name="summary" label="Summary" multiline />
       <TextField
         name="evidence"
         label="Evidence"
-        hint="The study or guideline that it is based on"
+        hint="The study or guideline that it is based on."
         multiline
       />
       <TextField name="weeks" label="Length" unit="weeks" inputMode="numeric" />
-      <SwitchField
-        name="premium"
-        label="Premium"
-        hint="Members who have already joined keep their terms"
-      />
+      <Card isList>
+        <SwitchField
+          name="premium"
+          label="Premium"
+          hint="Members who have already joined keep their terms."
+        />
+      </Card>
       <MultiChoiceField
         name="conditions"
         label="Suggested for these conditions"

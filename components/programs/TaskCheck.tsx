@@ -1,26 +1,23 @@
 import { selectionAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { messageOf } from '@/api/http';
 import { useTickTask } from '@/api/programs';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { useErrorToast } from '@/components/ui/useErrorToast';
 import { sizes, space } from '@/constants/theme';
-import { useShowToast } from '@/context/toasts';
 import type { Enrollment } from '@/core/programs/enrollment';
 import type { Task } from '@/core/programs/program';
 
 export function TaskCheck({ enrollment, task }: { enrollment: Enrollment; task: Task }): ReactNode {
-  const showToast = useShowToast();
+  const onError = useErrorToast();
   const tick = useTickTask(enrollment.id, task.id);
   const isDone = tick.isPending ? tick.variables : enrollment.completedTaskIds.includes(task.id);
 
   function toggle(): void {
     void selectionAsync();
-    tick.mutate(!isDone, {
-      onError: (error) => showToast({ text: messageOf(error), isError: true }),
-    });
+    tick.mutate(!isDone, { onError });
   }
 
   return (

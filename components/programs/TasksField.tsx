@@ -13,6 +13,7 @@ export function TasksField(): ReactNode {
   const [editing, setEditing] = useState<Task>();
   const [lastEditedDay, setLastEditedDay] = useState<number>();
   const tasks = field.value;
+  const isNew = !tasks.some(({ id }) => id === editing?.id);
 
   function addTask(): void {
     setEditing({
@@ -24,8 +25,9 @@ export function TasksField(): ReactNode {
   }
 
   function finishEditing(edited: Task | null): void {
-    const others = tasks.filter(({ id }) => id !== editing?.id);
-    field.onChange(edited ? [...others, edited] : others);
+    if (!edited) field.onChange(tasks.filter(({ id }) => id !== editing?.id));
+    else if (isNew) field.onChange([...tasks, edited]);
+    else field.onChange(tasks.map((task) => (task.id === edited.id ? edited : task)));
     setLastEditedDay(edited?.day ?? editing?.day);
     setEditing(undefined);
   }
@@ -38,7 +40,9 @@ export function TasksField(): ReactNode {
         </Text>
       )}
       <Text variant="small" tone="neutral">
-        Tap a task to change it. Members keep their day and their ticks.
+        {tasks.length === 0
+          ? 'Give members something small to do each day.'
+          : 'Tap a task to change it. Members keep their day and their ticks.'}
       </Text>
       <TasksByWeek
         key={lastEditedDay}
@@ -51,7 +55,12 @@ export function TasksField(): ReactNode {
         )}
       />
       {editing && (
-        <TaskSheet task={editing} onDone={finishEditing} onClose={() => setEditing(undefined)} />
+        <TaskSheet
+          task={editing}
+          isNew={isNew}
+          onDone={finishEditing}
+          onClose={() => setEditing(undefined)}
+        />
       )}
     </Section>
   );

@@ -38,7 +38,7 @@ export function TodaysTasks(): ReactNode {
             {enrollment.todaysTasks.map((task) => (
               <TaskCheck key={task.id} enrollment={enrollment} task={task} />
             ))}
-            {enrollment.day === enrollment.dayCount && (
+            {enrollment.state === 'active' && enrollment.day === enrollment.dayCount && (
               <ListRow
                 icon="ribbon-outline"
                 title="You have reached the last day"

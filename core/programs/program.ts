@@ -6,7 +6,7 @@ import { freeText, requiredText } from '@/core/text';
 export const DAYS_A_WEEK = 7;
 const MAX_WEEKS = 52;
 
-export const taskTypeSchema = z.enum(['learn', 'meal', 'activity', 'glucose', 'vital', 'sleep']);
+const taskTypeSchema = z.enum(['learn', 'meal', 'activity', 'glucose', 'vital', 'sleep']);
 export type TaskType = z.infer<typeof taskTypeSchema>;
 export const TASK_TYPE_LABELS: Record<TaskType, string> = {
   learn: 'Reflect',
