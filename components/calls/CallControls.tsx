@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { OpenCall } from '@/api/calls';
-import { goBack } from '@/components/navigation/goBack';
 import { Button, type Action } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/layout';
@@ -33,9 +32,17 @@ function Control({
   );
 }
 
-export function CallControls({ room, call }: { room: Room; call: OpenCall }): ReactNode {
+export function CallControls({
+  room,
+  call,
+  onEnd,
+}: {
+  room: Room;
+  call: OpenCall;
+  onEnd: () => void;
+}): ReactNode {
   const showToast = useShowToast();
-  if (isViewer(room)) return <Button label="Leave" variant="soft" tone="danger" onPress={goBack} />;
+  if (isViewer(room)) return <Button label="Leave" variant="soft" tone="danger" onPress={onEnd} />;
 
   function flip(): void {
     call
@@ -51,7 +58,7 @@ export function CallControls({ room, call }: { room: Room; call: OpenCall }): Re
         <Control label="Mute" icon="mic" onPress={call.toggleMute} />
       )}
       <Control label="Flip camera" icon="camera-reverse" onPress={flip} />
-      <Control label="End" icon="close" fill="danger" onPress={goBack} />
+      <Control label="End" icon="close" fill="danger" onPress={onEnd} />
     </Row>
   );
 }

@@ -1,3 +1,5 @@
+import { act } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { clock } from '@/test/support/clock';
 import {
   book,
@@ -141,6 +143,17 @@ describe('a call', () => {
     const [camera] = phone.services.calling.cameras;
     expect(camera.getTracks()).toMatchObject([{ enabled: false }, { facingMode: 'environment' }]);
     expect(camera.isClosed).toBe(true);
+  });
+
+  test('going back asks before it ends the call', async () => {
+    await phone.openAs((await startingConsult(server)).member);
+    await tap('Join');
+    await expectToSee(WAITING);
+
+    await act(async () => router.back());
+
+    await expectToSee('Leave this call?');
+    expect(phone.services.calling.cameras[0].isClosed).toBe(false);
   });
 
   test('a refused camera says so, and offers to rejoin', async () => {
