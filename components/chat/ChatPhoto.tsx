@@ -6,18 +6,6 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Tappable } from '@/components/ui/Tappable';
 import { sizes } from '@/constants/theme';
 
-export function WholePhoto({ uri }: { uri: string }): ReactNode {
-  return (
-    <Image
-      source={{ uri }}
-      accessible
-      aria-label="Photo"
-      resizeMode="contain"
-      style={styles.whole}
-    />
-  );
-}
-
 /** A square of the photo, which opens all of it. */
 export function ChatPhoto({ url }: { url: string }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
@@ -31,7 +19,13 @@ export function ChatPhoto({ url }: { url: string }): ReactNode {
       </Tappable>
       {isOpen && (
         <Sheet title="Photo" onClose={() => setIsOpen(false)}>
-          <WholePhoto uri={uri} />
+          <Image
+            source={{ uri }}
+            accessible
+            aria-label="Photo"
+            resizeMode="contain"
+            style={styles.whole}
+          />
         </Sheet>
       )}
     </>

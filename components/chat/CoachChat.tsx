@@ -1,14 +1,15 @@
 import { router, useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useMessages, useReadOnlyReason, useReadReceipt } from '@/api/chat';
 import { useMessageWrites, useUnsentMessages } from '@/api/chatOutbox';
 import { useMe } from '@/api/me';
 import { useIsConnected } from '@/api/socket';
-import { AttachPhoto } from '@/components/chat/AttachPhoto';
 import type { ChatLine } from '@/components/chat/Bubble';
 import { ChatView } from '@/components/chat/ChatView';
 import { Composer } from '@/components/chat/Composer';
-import { Button } from '@/components/ui/Button';
+import { PhotoToSend } from '@/components/chat/PhotoToSend';
+import { choosePhoto } from '@/components/photos/choosePhoto';
+import { Button, IconButton } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/layout';
 import { Notice, OfflineNotice } from '@/components/ui/Notice';
@@ -63,6 +64,8 @@ export function CoachChat({ conversation }: { conversation: Conversation }): Rea
   const history = useMessages(id);
   const readOnlyReason = useReadOnlyReason(id);
   const { sendText, sendPhoto } = useMessageWrites(id);
+  const [photoUri, setPhotoUri] = useState<string | null>(null);
+  const showError = useErrorToast();
   const messages = history.data ?? [];
   const unsent = useUnsentMessages(id).filter((each) => !messages.some(({ id }) => id === each.id));
 
@@ -89,10 +92,19 @@ export function CoachChat({ conversation }: { conversation: Conversation }): Rea
   const footer = (
     <>
       <OfflineNotice text="Messages wait on this phone, and are sent when you are back online." />
+      {photoUri !== null && (
+        <PhotoToSend uri={photoUri} onSend={sendPhoto} onClose={() => setPhotoUri(null)} />
+      )}
       <Composer
         maxLength={MAX_MESSAGE_LENGTH}
         onSend={sendText}
-        leading={<AttachPhoto onSend={sendPhoto} />}
+        leading={
+          <IconButton
+            icon="image-outline"
+            label="Add a photo"
+            onPress={() => choosePhoto().then(setPhotoUri, showError)}
+          />
+        }
         readOnlyNotice={readOnlyReason && <ReadOnly reason={readOnlyReason} />}
       />
     </>
