@@ -6,7 +6,7 @@ export const MAX_QUESTION_LENGTH = 1000;
 
 export const questionSchema = z.object({
   /** Made by the phone, so that sending twice is harmless. */
-  id: z.guid(),
+  id: z.guid().toLowerCase(),
   text: requiredText(MAX_QUESTION_LENGTH, 'Write a message.'),
 });
 export type Question = z.infer<typeof questionSchema>;

@@ -15,8 +15,8 @@ export type Candidate = z.infer<typeof candidateSchema>;
 
 /** `from` and `to` are seats, whose ids are made afresh for each join and name nobody. */
 export const signalSchema = z.object({
-  from: z.guid(),
-  to: z.guid(),
+  from: z.guid().toLowerCase(),
+  to: z.guid().toLowerCase(),
   content: z.union([descriptionSchema, candidateSchema]),
 });
 export type Signal = z.infer<typeof signalSchema>;

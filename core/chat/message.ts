@@ -10,9 +10,9 @@ export const conversationRefSchema = z.object({
 export const newMessageSchema = conversationRefSchema
   .extend({
     /** Made by the phone, so that sending twice is harmless. */
-    id: z.guid('Give the message an id.'),
+    id: z.guid('Give the message an id.').toLowerCase(),
     text: freeText(MAX_MESSAGE_LENGTH).default(''),
-    photoId: z.guid().optional(),
+    photoId: z.guid().toLowerCase().optional(),
   })
   .refine(({ text, photoId }) => text || photoId, 'Write a message, or add a photo.');
 export type NewMessage = z.infer<typeof newMessageSchema>;

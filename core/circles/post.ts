@@ -3,7 +3,7 @@ import { requiredText } from '@/core/text';
 
 export const newPostSchema = z.object({
   /** Chosen by the sender, so that a retry posts once. */
-  id: z.guid().optional(),
+  id: z.guid().toLowerCase().optional(),
   text: requiredText(5000, 'Write something first.'),
 });
 export type NewPost = z.infer<typeof newPostSchema>;

@@ -14,7 +14,7 @@ export const MISSED_AFTER_MINUTES = 10;
 export const CALENDAR = 'calendar';
 
 export const bookingSchema = z.object({
-  coachId: z.guid(),
+  coachId: z.guid().toLowerCase(),
   start: instantSchema,
   shareLogs: z.boolean().optional().describe("True also turns on sharing logs with one's coaches"),
 });
@@ -74,7 +74,7 @@ export function otherName(consult: Consult, userId: string): string {
   return (consult.coachId === userId ? consult.memberName : consult.coachName) || 'Deleted account';
 }
 
-export const CONSULT_TEXT = `Your video call starts in ${REMIND_MINUTES} minutes.`;
+const CONSULT_TEXT = `Your video call starts in ${REMIND_MINUTES} minutes.`;
 
 export function consultReminders(consults: Consult[]): Reminder[] {
   return consults

@@ -39,7 +39,8 @@ export function overlap(one: Span, other: Span): boolean {
 }
 
 export function soonestFirst<Item extends { start: string }>(items: Item[]): Item[] {
-  return [...items].sort((a, b) => msBetween(b.start, a.start));
+  // Instants compare as text, which is many times faster than parsing them.
+  return [...items].sort((a, b) => Number(a.start > b.start) - Number(a.start < b.start));
 }
 
 const rangeSchema = z.object({

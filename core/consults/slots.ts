@@ -1,15 +1,8 @@
 import { z } from 'zod';
 import { coachSchema } from '@/core/coaches/coach';
 import { CONSULT_MINUTES, isTooSoonToBook } from '@/core/consults/consult';
-import {
-  minutesOf,
-  overlap,
-  spanFrom,
-  spanOn,
-  type HoursRange,
-  type Span,
-} from '@/core/consults/hours';
-import { eachDay, localDay, MINUTE_MS, shiftDay, shiftInstant } from '@/core/time';
+import { overlap, spanOn, type HoursRange, type Span } from '@/core/consults/hours';
+import { eachDay, localDay, MINUTE_MS, shiftDay, toInstant } from '@/core/time';
 import { formatDay } from '@/core/wording';
 
 export const BOOKABLE_DAYS = 14;
@@ -25,9 +18,13 @@ export type Openings = z.infer<typeof openingsSchema>;
 
 /** Counted in real time, so the night that clocks change has no slot twice. */
 function slotsWithin(span: Span): Span[] {
-  return Array.from({ length: Math.floor(minutesOf(span) / CONSULT_MINUTES) }, (_, index) =>
-    spanFrom(shiftInstant(span.start, index * CONSULT_MINUTES * MINUTE_MS), CONSULT_MINUTES),
-  );
+  const slots: Span[] = [];
+  const lengthMs = CONSULT_MINUTES * MINUTE_MS;
+  const closesAt = Date.parse(span.end);
+  for (let end = Date.parse(span.start) + lengthMs; end <= closesAt; end += lengthMs) {
+    slots.push({ start: slots.at(-1)?.end ?? span.start, end: toInstant(end) });
+  }
+  return slots;
 }
 
 /** The starts that can be booked now, from weekly hours in the coach's own zone. */
