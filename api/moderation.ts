@@ -58,7 +58,7 @@ export function useOpenCase(target: Reportable): Write<void, { id: string }> {
   return useWrite([], (http) => http.post(`${pathOf(target)}/case`, {}));
 }
 
-export interface Judgement {
+interface Judgement {
   verdict: Verdict;
   reportIds: string[];
 }

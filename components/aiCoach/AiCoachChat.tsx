@@ -8,8 +8,9 @@ import {
   useNudges,
 } from '@/api/aiCoach';
 import { useMe } from '@/api/me';
+import { ConsentNotice } from '@/components/aiCoach/ConsentNotice';
+import { LimitNotice } from '@/components/aiCoach/LimitNotice';
 import { aiCoachLines } from '@/components/aiCoach/lines';
-import { ConsentNotice, LimitNotice } from '@/components/aiCoach/notices';
 import type { ChatLine } from '@/components/chat/Bubble';
 import { ChatView } from '@/components/chat/ChatView';
 import { Composer } from '@/components/chat/Composer';

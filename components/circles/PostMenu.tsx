@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useBlockAuthor, useDeletePost } from '@/api/circles';
 import { ReportRows } from '@/components/moderation/ReportRows';
+import { AskFirst } from '@/components/ui/AskFirst';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { ConfirmSheet, Sheet } from '@/components/ui/Sheet';
+import { Sheet } from '@/components/ui/Sheet';
 import { useErrorToast } from '@/components/ui/useErrorToast';
 import { useShowToast } from '@/context/toasts';
 import type { Post } from '@/core/circles/post';
@@ -15,32 +16,41 @@ export interface PostMenuProps {
   onGone?: () => void;
 }
 
-interface SheetProps extends PostMenuProps {
-  onClose: () => void;
+function subjectOf({ parentId }: Post): 'post' | 'comment' {
+  return parentId ? 'comment' : 'post';
 }
 
-function DeleteSheet({ post, onGone, onClose }: SheetProps): ReactNode {
-  const deletion = useDeletePost(post);
+function DeleteButton({ post, onGone }: PostMenuProps): ReactNode {
+  const subject = subjectOf(post);
   return (
-    <ConfirmSheet
-      title={post.parentId ? 'Delete your comment?' : 'Delete your post?'}
+    <AskFirst
+      title={`Delete your ${subject}?`}
       text={
         post.commentCount > 0
           ? 'Its comments go with it. This cannot be undone.'
           : 'This cannot be undone.'
       }
-      confirm={{
-        label: 'Delete',
-        onPress: () => deletion.mutate(undefined, { onSuccess: onGone }),
-      }}
-      isBusy={deletion.isPending}
-      error={deletion.error}
-      onClose={onClose}
-    />
+      confirmLabel="Delete"
+      write={useDeletePost(post)}
+      onDone={onGone}
+    >
+      {(ask) => (
+        <IconButton
+          icon="trash-outline"
+          tone="neutral"
+          label={`Delete my ${subject}`}
+          onPress={ask}
+        />
+      )}
+    </AskFirst>
   );
 }
 
-function OthersSheet({ post, onGone, onClose }: SheetProps): ReactNode {
+function OthersSheet({
+  post,
+  onGone,
+  onClose,
+}: PostMenuProps & { onClose: () => void }): ReactNode {
   const block = useBlockAuthor(post);
   const showToast = useShowToast();
   const showError = useErrorToast();
@@ -53,10 +63,7 @@ function OthersSheet({ post, onGone, onClose }: SheetProps): ReactNode {
   return (
     <Sheet title={post.authorName} onClose={onClose}>
       <Card isList>
-        <ReportRows
-          target={{ subject: post.parentId ? 'comment' : 'post', id: post.id }}
-          onLeave={onClose}
-        />
+        <ReportRows target={{ subject: subjectOf(post), id: post.id }} onLeave={onClose} />
         <ListRow
           icon="ban-outline"
           tone="danger"
@@ -72,20 +79,18 @@ function OthersSheet({ post, onGone, onClose }: SheetProps): ReactNode {
   );
 }
 
-export function PostMenu(props: PostMenuProps): ReactNode {
+export function PostMenu({ post, onGone }: PostMenuProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const { isMine, parentId, authorName } = props.post;
-  const subject = parentId ? 'comment' : 'post';
-  const Choices = isMine ? DeleteSheet : OthersSheet;
+  if (post.isMine) return <DeleteButton post={post} onGone={onGone} />;
   return (
     <>
       <IconButton
-        icon={isMine ? 'trash-outline' : 'ellipsis-horizontal'}
+        icon="ellipsis-horizontal"
         tone="neutral"
-        label={isMine ? `Delete my ${subject}` : `Options for the ${subject} by ${authorName}`}
+        label={`Options for the ${subjectOf(post)} by ${post.authorName}`}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <Choices {...props} onClose={() => setIsOpen(false)} />}
+      {isOpen && <OthersSheet post={post} onGone={onGone} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

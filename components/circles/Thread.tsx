@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useCircle, useComments } from '@/api/circles';
 import { PostCard } from '@/components/circles/PostCard';
-import { UnlessMuted } from '@/components/community/notices';
+import { UnlessMuted } from '@/components/circles/UnlessMuted';
 import { goBack } from '@/components/navigation/goBack';
 import { Button } from '@/components/ui/Button';
 import { PagedList } from '@/components/ui/PagedList';

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
+import { AppealCard } from '@/components/moderation/AppealCard';
+import { CaseActions } from '@/components/moderation/CaseActions';
+import { CaseDecisions } from '@/components/moderation/CaseDecisions';
 import { CaseReports, VerdictButtons } from '@/components/moderation/CaseReports';
-import {
-  AppealCard,
-  CaseActions,
-  CaseDecisions,
-  PastRecord,
-} from '@/components/moderation/caseSections';
-import { CaseThread, PostEvidence } from '@/components/moderation/PostEvidence';
+import { CaseThread } from '@/components/moderation/CaseThread';
+import { PastRecord } from '@/components/moderation/PastRecord';
+import { PostEvidence } from '@/components/moderation/PostEvidence';
 import { RowEvidence } from '@/components/moderation/RowEvidence';
 import { OfflineNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';

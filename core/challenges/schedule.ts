@@ -6,7 +6,7 @@ const LATE_SYNC_MS = 48 * HOUR_MS;
 const LAST_ZONE_LAG_MS = 12 * HOUR_MS;
 
 export const phaseSchema = z.enum(['upcoming', 'running', 'provisional', 'final']);
-export type Phase = z.infer<typeof phaseSchema>;
+type Phase = z.infer<typeof phaseSchema>;
 
 interface Dates {
   start: string;

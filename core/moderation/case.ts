@@ -45,7 +45,6 @@ const threadLineSchema = z.object({
   createdAt: z.string(),
   isSubject: z.boolean(),
 });
-export type ThreadLine = z.infer<typeof threadLineSchema>;
 
 const reviewedRowSchema = z.object({
   kind: challengeKindSchema,

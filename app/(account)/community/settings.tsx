@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useCommunityProfile } from '@/api/community';
+import { useContactEmail } from '@/api/operator';
 import { BlockedMembers } from '@/components/community/BlockedMembers';
 import { Terms } from '@/components/community/Terms';
 import { useOpenLink } from '@/components/community/useOpenLink';
@@ -13,10 +14,11 @@ import { Section } from '@/components/ui/Section';
 
 export default function CommunitySettingsRoute(): ReactNode {
   const open = useOpenLink();
+  const contactEmail = useContactEmail();
   return (
     <Screen title="Community settings">
       <Loaded query={useCommunityProfile()}>
-        {({ name, isAlias, contactEmail }) => (
+        {({ name, isAlias }) => (
           <>
             <Card isList>
               <ListRow
@@ -25,12 +27,14 @@ export default function CommunitySettingsRoute(): ReactNode {
                 detail={isAlias ? 'A generated name. Choose your own.' : 'Your community name'}
                 onPress={() => router.push('/community/name/edit')}
               />
-              <ListRow
-                icon="mail-outline"
-                title="Contact the moderators"
-                detail={contactEmail}
-                onPress={() => open(`mailto:${contactEmail}`)}
-              />
+              {contactEmail !== undefined && (
+                <ListRow
+                  icon="mail-outline"
+                  title="Contact the moderators"
+                  detail={contactEmail}
+                  onPress={() => open(`mailto:${contactEmail}`)}
+                />
+              )}
             </Card>
             <BlockedMembers />
           </>

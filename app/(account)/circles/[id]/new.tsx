@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useAddPost } from '@/api/circles';
-import { Composer } from '@/components/circles/Composer';
+import { PostForm } from '@/components/circles/PostForm';
 
 export default function NewPostRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <Composer subject="post" add={useAddPost(id)} />;
+  return <PostForm subject="post" add={useAddPost(id)} />;
 }

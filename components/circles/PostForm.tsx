@@ -31,14 +31,14 @@ function AcceptTerms(): ReactNode {
   );
 }
 
-interface ComposerProps {
+interface PostFormProps {
   subject: 'post' | 'comment';
   add: Write<NewPost>;
   /** What is being answered. */
   children?: ReactNode;
 }
 
-export function Composer({ subject, add, children }: ComposerProps): ReactNode {
+export function PostForm({ subject, add, children }: PostFormProps): ReactNode {
   const profile = useCommunityProfile();
   // Every try carries the same id, so one whose answer was lost is not posted twice.
   const [id, setId] = useState(() => randomUUID());
