@@ -1,19 +1,9 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { MAX_LISTED_FLAGS, type CoachedMember, type MemberDetail } from '@/core/coaches/member';
 import { LOW_BELOW_MGDL, VERY_LOW_BELOW_MGDL } from '@/core/glucose/ranges';
 import type { UserRow } from '@/server/accounts/tables';
 import { planOf } from '@/server/billing/plan';
 import type { Db } from '@/server/database/connect';
-
-/** Sorts a flag below 54 first, then below 70, then above 250, then no flag. */
-function urgencyOf(column: string): RawBuilder<number> {
-  const mgdl = sql.ref(column);
-  return sql`
-    case when ${mgdl} < ${VERY_LOW_BELOW_MGDL} then 1
-         when ${mgdl} < ${LOW_BELOW_MGDL} then 2
-         when ${mgdl} is not null then 3
-         else 4 end`;
-}
 
 /** Counts no more open flags than the member's page lists, so that years of them cost nothing. */
 export async function listCoachedMembers(db: Db, coachId: string): Promise<CoachedMember[]> {
@@ -35,7 +25,8 @@ export async function listCoachedMembers(db: Db, coachId: string): Promise<Coach
       from (select mgdl from ${openFlags} order by mgdl limit ${MAX_LISTED_FLAGS}) as counted
     ) as open
     where assignments.coach_id = ${coachId}
-    order by ${urgencyOf('open.lowest')}, users.name, users.id
+    order by open.lowest < ${VERY_LOW_BELOW_MGDL} desc nulls last,
+             open.lowest < ${LOW_BELOW_MGDL} desc, users.name, users.id
   `.execute(db);
   return rows;
 }
@@ -46,7 +37,10 @@ export async function describeMember(db: Db, member: UserRow, now: Date): Promis
     .select(['id', 'mgdl', 'firstAt', 'lastAt'])
     .where('userId', '=', member.id)
     .where('seenAt', 'is', null)
-    .orderBy(urgencyOf('mgdl'))
+
+    // Spelled as in its index, so that only the listed flags are read.
+    .orderBy(sql`mgdl < ${sql.lit(VERY_LOW_BELOW_MGDL)}`, 'desc')
+    .orderBy(sql`side = 'low'`, 'desc')
     .orderBy('lastAt', 'desc')
     .limit(MAX_LISTED_FLAGS)
     .execute();

@@ -35,4 +35,6 @@ export const entries = `
   );
   create index flags_by_time on flags (user_id, last_at);
   create index flags_open on flags (user_id, mgdl) where seen_at is null;
+  create index flags_by_urgency on flags (user_id, (mgdl < 54), (side = 'low'), last_at)
+    where seen_at is null;
 `;

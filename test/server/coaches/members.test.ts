@@ -19,6 +19,19 @@ test('members come most urgent first: below 54, below 70, above 250, then the re
   expect((await membersOf(coach)).map(({ name }) => name)).toEqual(['Di', 'Cy', 'Bo', 'Ann']);
 });
 
+test("a member's flags come most urgent first, and then newest first", async () => {
+  const { member, coach } = await server.memberWithCoach();
+  await member.log(
+    ...[53, 54, 69, 300].map((mgdl, hour) =>
+      glucose(mgdl, { takenAt: `2027-03-10T0${hour}:00:00Z` }),
+    ),
+  );
+
+  const { flags } = (await coach.get(`/v1/coach/members/${member.id}`)).data;
+
+  expect(flags.map(({ mgdl }) => mgdl)).toEqual([53, 69, 54, 300]);
+});
+
 test('the last glucose is the newest by its time, not by its arrival', async () => {
   const { member, coach } = await server.memberWithCoach();
   await member.log(glucose(120, { takenAt: '2027-03-10T11:00:00.000Z' }));
