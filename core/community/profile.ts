@@ -15,6 +15,5 @@ export const communityProfileSchema = z.object({
   hasAcceptedTerms: z.boolean(),
   mutedUntil: z.string().nullable(),
   unreadNotices: z.number(),
-  contactEmail: z.string(),
 });
 export type CommunityProfile = z.infer<typeof communityProfileSchema>;

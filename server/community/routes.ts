@@ -11,7 +11,7 @@ import { muteEndOf } from '@/server/moderation/decisions';
 import { countUnreadNotices } from '@/server/moderation/notices';
 import type { ServerServices } from '@/server/services';
 
-export function communityRoutes(api: Api, { db, now, contactEmail }: ServerServices): void {
+export function communityRoutes(api: Api, { db, now }: ServerServices): void {
   const response = { 200: communityProfileSchema };
 
   async function describeProfile(userId: string): Promise<CommunityProfile> {
@@ -22,12 +22,11 @@ export function communityRoutes(api: Api, { db, now, contactEmail }: ServerServi
       hasAcceptedTerms: termsAcceptedAt !== null,
       mutedUntil: await muteEndOf(db, userId, now()),
       unreadNotices: await countUnreadNotices(db, userId),
-      contactEmail,
     };
   }
 
   api.get('/v1/community/me', {
-    schema: { summary: 'My community name, terms and mute, and the contact address', response },
+    schema: { summary: 'My community name, terms and mute', response },
     handler: ({ user }) => describeProfile(user.id),
   });
 
