@@ -82,6 +82,41 @@ test('an old active proof arriving after the refund changes nothing', async () =
   });
 });
 
+const yearlyProof = (fields) =>
+  proofOf({
+    id: 'year',
+    subscriptionId: 'one',
+    period: 'year',
+    status: 'active',
+    purchasedAt: '2027-01-01T00:00:00.000Z',
+    expiresAt: '2028-01-01T00:00:00.000Z',
+    statedAt: '2027-01-01T00:00:00.000Z',
+    ...fields,
+  });
+
+test('a refund stands even against a later word of the store', async () => {
+  const member = await server.member();
+  await syncProofs(member, [yearlyProof({ status: 'refunded' })]);
+
+  const { data } = await syncProofs(member, [yearlyProof({ statedAt: NOW })]);
+
+  expect(data.state).toBe('refunded');
+});
+
+test('an unexpired charge gives nothing once the one that replaced it has expired', async () => {
+  const member = await server.member();
+  const replacement = {
+    id: 'month',
+    period: 'month',
+    purchasedAt: '2027-02-01T00:00:00.000Z',
+    expiresAt: '2027-03-01T00:00:00.000Z',
+  };
+
+  await syncProofs(member, [yearlyProof(), yearlyProof(replacement)]);
+
+  expect((await member.get('/v1/me')).data.plan).toBe('free');
+});
+
 test('a forged proof changes nothing', async () => {
   const member = await server.member();
 

@@ -54,6 +54,16 @@ test('marking flags seen leaves open one that was raised meanwhile', async () =>
   expect(await membersOf(coach)).toMatchObject([{ openFlags: 1, worstMgdl: 300 }]);
 });
 
+test("a coach cannot mark another coach's flags through a member of their own", async () => {
+  const [ours, theirs] = [await server.memberWithCoach(), await server.memberWithCoach()];
+  await theirs.member.log(glucose(55));
+  const { flags } = (await theirs.coach.get(`/v1/coach/members/${theirs.member.id}`)).data;
+
+  await ours.coach.post(`/v1/coach/members/${ours.member.id}/seen`, { flagIds: [flags[0].id] });
+
+  expect(await membersOf(theirs.coach)).toMatchObject([{ openFlags: 1 }]);
+});
+
 test('open flags are counted up to 100, and the worst is taken from them all', async () => {
   const { member, coach } = await server.memberWithCoach();
 

@@ -162,3 +162,19 @@ test("deleting a record id leaves another member's record of that id", async () 
 
   expect(await other.entries()).toHaveLength(1);
 });
+
+test('disconnecting removes more than a batch of readings, and their echoes', async () => {
+  const member = await server.member();
+  await member.put('/v1/devices/link', { platform: 'appleHealth' });
+  for (const origin of ['one', 'two', 'three']) {
+    await member.log(
+      ...Array.from({ length: 400 }, (_, index) =>
+        sensorReading(100, minutesAgo(5 * index), { origin }),
+      ),
+    );
+  }
+
+  await member.delete('/v1/devices/link?synced=remove');
+
+  expect(await storedMgdl(member)).toEqual([]);
+});
