@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useAllowance } from '@/api/aiCoach';
 import { useMe } from '@/api/me';
-import { Notice } from '@/components/ui/Notice';
+import { PremiumNotice } from '@/components/billing/PremiumNotice';
 import { formatTime } from '@/core/wording';
 
 export function LimitNotice(): ReactNode {
@@ -10,11 +9,8 @@ export function LimitNotice(): ReactNode {
   const allowance = useAllowance();
   if (allowance?.left !== 0) return null;
   return (
-    <Notice
-      tone="accent"
-      icon="hourglass-outline"
+    <PremiumNotice
       text={`Your free messages renew at ${formatTime(allowance.renewsAt, timezone)}. Premium has no daily limit, and help with a low is always free.`}
-      action={{ label: 'See Premium', onPress: () => router.push('/paywall') }}
     />
   );
 }

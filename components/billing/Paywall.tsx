@@ -47,6 +47,8 @@ export function Paywall({ billing }: { billing: Billing }): ReactNode {
   const plans = useStorePlans(billing);
   const checkout = useCheckout(billing);
   const [picked, setPicked] = useState<StorePlan>();
+  // Neither the title nor the choice changes as a purchase goes through.
+  const [title] = useState(isPremium ? 'Change plan' : 'Get Premium');
   const renewing = entitlement && renewingPeriod(entitlement);
   const current = plans.data?.find(({ period }) => period === renewing);
   const plan = picked ?? plans.data?.find((each) => each !== current) ?? current;
@@ -57,6 +59,7 @@ export function Paywall({ billing }: { billing: Billing }): ReactNode {
   function start(request: CheckoutRequest): void {
     if (isUnderWay.current) return;
     isUnderWay.current = true;
+    setPicked(plan);
     checkout.mutate(request, {
       onSettled: (result) => {
         isUnderWay.current = false;
@@ -111,7 +114,7 @@ export function Paywall({ billing }: { billing: Billing }): ReactNode {
   );
 
   return (
-    <Screen title={renewing ? 'Change plan' : 'Get Premium'} leave="close" footer={footer}>
+    <Screen title={title} leave="close" footer={footer}>
       <OfflineNotice text="Reconnect to buy or restore." />
 
       {isOnline && plans.isPending && <Spinner />}
@@ -122,11 +125,11 @@ export function Paywall({ billing }: { billing: Billing }): ReactNode {
           action={{ label: 'Try again', onPress: plans.refetch }}
         />
       )}
-      <PlanChoice plans={plans.data ?? []} chosen={plan} onChoose={setPicked} />
+      <PlanChoice plans={plans.data ?? []} chosen={plan} current={current} onChoose={setPicked} />
       {plan && (
         <Text variant="small" tone="neutral">
-          Your store account is charged {plan.price} each {plan.period} until you cancel there, at
-          least a day before it renews. You keep what you have paid for.
+          Your store account is charged {plan.price} each {plan.period} until you cancel. Cancel
+          there at least a day before it renews.
         </Text>
       )}
       <Benefits />

@@ -2,11 +2,12 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useOpenings } from '@/api/consults';
 import { useMe } from '@/api/me';
+import { PremiumNotice } from '@/components/billing/PremiumNotice';
 import { WithCalls } from '@/components/calls/WithCalls';
 import { BookingSheet } from '@/components/consults/BookingSheet';
 import { SlotPicker, type ChosenSlot } from '@/components/consults/SlotPicker';
 import { Loaded } from '@/components/ui/Loaded';
-import { Notice, OfflineNotice } from '@/components/ui/Notice';
+import { OfflineNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { SPECIALTY_LABELS, type Specialty } from '@/core/coaches/coach';
@@ -21,14 +22,7 @@ export function BookConsult(): ReactNode {
   return (
     <Screen title="Book consult" leave="close">
       <WithCalls>
-        {!isPremium && (
-          <Notice
-            tone="warning"
-            icon="star"
-            text="Consults are part of Premium."
-            action={{ label: 'See Premium', onPress: openPaywall }}
-          />
-        )}
+        {!isPremium && <PremiumNotice text="Consults are part of Premium." />}
         {query.data && <OfflineNotice text="Reconnect to book one of these times." />}
         <Segments options={SPECIALTY_LABELS} value={specialty} onChange={setSpecialty} />
         <Loaded query={query}>
