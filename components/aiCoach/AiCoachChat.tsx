@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import {
   useAllowance,
   useAskAiCoach,
@@ -14,6 +15,7 @@ import { aiCoachLines } from '@/components/aiCoach/lines';
 import type { ChatLine } from '@/components/chat/Bubble';
 import { ChatView } from '@/components/chat/ChatView';
 import { Composer } from '@/components/chat/Composer';
+import { UnlessTyping } from '@/components/chat/UnlessTyping';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { OfflineNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -37,17 +39,28 @@ export function AiCoachChat(): ReactNode {
     if (hasUnread) markNudgesRead();
   }, [hasUnread, markNudgesRead]);
 
-  function ask(text: string): Promise<unknown> {
-    // Only the answer may have been lost, and under the same id a second try costs nothing.
-    const isRetry = asking.isError && asking.variables.text === text;
-    return asking.mutateAsync(isRetry ? asking.variables : { id: randomUUID(), text });
+  /** The phone knows our fixed replies too, so that help with a low needs no connection. */
+  function ownReplyTo(text: string): string | null {
+    return fixedReplyTo(text, { now, zone, glucoseUnit, medicineNames: [] });
   }
 
-  /** The phone knows our fixed replies too, so that help with a low needs no connection. */
+  async function ask(text: string): Promise<void> {
+    // Only the answer may have been lost, and under the same id a second try costs nothing.
+    const isRetry = asking.isError && asking.variables.text === text;
+    const question = isRetry ? asking.variables : { id: randomUUID(), text };
+    if (ownReplyTo(text)) {
+      // It is answered whatever the server says, and nothing may cover the advice.
+      Keyboard.dismiss();
+      asking.mutate(question);
+    } else {
+      await asking.mutateAsync(question, { onError: () => Keyboard.dismiss() });
+    }
+  }
+
   function unansweredLines({ id, text }: Question): ChatLine[] {
     if (exchanges.some((exchange) => exchange.id === id)) return [];
     const mine = { id, isMine: true, text };
-    const reply = fixedReplyTo(text, { now, zone, glucoseUnit, medicineNames: [] });
+    const reply = ownReplyTo(text);
     if (reply) return [{ id: `${id}-reply`, isMine: false, text: reply }, mine];
     return asking.isError ? [] : [mine];
   }
@@ -56,10 +69,15 @@ export function AiCoachChat(): ReactNode {
   const loadedFrom = (history.hasNextPage && exchanges.at(-1)?.sentAt) || '';
   const nudgesInView = nudges.filter(({ createdAt }) => createdAt >= loadedFrom);
 
+  const isAdvising = asking.variables !== undefined && ownReplyTo(asking.variables.text) !== null;
   const footer = (
     <>
-      <OfflineNotice text="The AI coach needs a connection. Help with a low works without one." />
-      {aiConsent ? <LimitNotice /> : <ConsentNotice />}
+      {!isAdvising && (
+        <UnlessTyping>
+          <OfflineNotice text="The AI coach needs a connection. Help with a low works without one." />
+          {aiConsent ? <LimitNotice /> : <ConsentNotice />}
+        </UnlessTyping>
+      )}
       <Composer maxLength={MAX_QUESTION_LENGTH} onSend={ask} />
     </>
   );

@@ -4,10 +4,11 @@ import { disableMaintenanceNotice, GiftedChat, type IMessage } from 'react-nativ
 import { useMe } from '@/api/me';
 import type { Pages } from '@/api/requests';
 import { Bubble, type ChatLine } from '@/components/chat/Bubble';
+import { UnlessTyping } from '@/components/chat/UnlessTyping';
 import { Button } from '@/components/ui/Button';
 import { Loaded } from '@/components/ui/Loaded';
 import { Text } from '@/components/ui/Text';
-import { sizes, space } from '@/constants/theme';
+import { BAR_TEXT_SCALE, sizes, space } from '@/constants/theme';
 import { themedStyles, useTheme } from '@/context/appearance';
 import { useLocalDay } from '@/context/clock';
 import { localDay } from '@/core/time';
@@ -26,7 +27,7 @@ interface ChatViewProps {
   /** Newest first. */
   lines: ChatLine[];
   history: Pages<unknown>;
-  /** What this chat is not for. It stays in sight. */
+  /** What this chat is not for. It does not scroll away. */
   caution: string;
   empty: ReactNode;
   isTyping?: boolean;
@@ -58,9 +59,17 @@ export function ChatView({ lines, history, caution, empty, isTyping }: ChatViewP
 
   return (
     <>
-      <Text variant="small" tone="neutral" isCentered style={styles.caution}>
-        {caution}
-      </Text>
+      <UnlessTyping>
+        <Text
+          variant="small"
+          tone="neutral"
+          isCentered
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          style={styles.caution}
+        >
+          {caution}
+        </Text>
+      </UnlessTyping>
       {lines.length === 0 ? (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
           <Loaded query={history}>{() => empty}</Loaded>

@@ -1,13 +1,15 @@
-import { router, useIsFocused } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useMessages, useReadOnlyReason, useReadReceipt } from '@/api/chat';
 import { useMessageWrites, useUnsentMessages } from '@/api/chatOutbox';
 import { useMe } from '@/api/me';
 import { useIsConnected } from '@/api/socket';
+import { PremiumNotice } from '@/components/billing/PremiumNotice';
 import type { ChatLine } from '@/components/chat/Bubble';
 import { ChatView } from '@/components/chat/ChatView';
 import { Composer } from '@/components/chat/Composer';
 import { PhotoToSend } from '@/components/chat/PhotoToSend';
+import { UnlessTyping } from '@/components/chat/UnlessTyping';
 import { choosePhoto } from '@/components/photos/choosePhoto';
 import { Button, IconButton } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -49,9 +51,8 @@ function Refused({ message }: { message: UnsentMessage }): ReactNode {
 }
 
 function ReadOnly({ reason }: { reason: RefusalReply }): ReactNode {
-  const upgrade = { label: 'See Premium', onPress: () => router.push('/paywall') };
   return reason.code === 'premium_required' ? (
-    <Notice tone="accent" icon="lock-closed-outline" text={reason.message} action={upgrade} />
+    <PremiumNotice text={reason.message} />
   ) : (
     <Notice tone="neutral" icon="lock-closed-outline" text={reason.message} />
   );
@@ -91,7 +92,9 @@ export function CoachChat({ conversation }: { conversation: Conversation }): Rea
   const presence = isOnline ? 'Online' : 'Away';
   const footer = (
     <>
-      <OfflineNotice text="Messages wait on this phone, and are sent when you are back online." />
+      <UnlessTyping>
+        <OfflineNotice text="Messages wait on this phone, and are sent when you are back online." />
+      </UnlessTyping>
       {photoUri !== null && (
         <PhotoToSend uri={photoUri} onSend={sendPhoto} onClose={() => setPhotoUri(null)} />
       )}

@@ -2,7 +2,15 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { deliverNudges } from '@/server/aiCoach/nudges';
 import { conversationsOf, pairInChat } from '@/test/support/chat';
 import { clock } from '@/test/support/clock';
-import { eventually, expectToSee, field, fill, tap, waitUntilGone } from '@/test/support/gestures';
+import {
+  eventually,
+  expectToSee,
+  field,
+  fill,
+  isShown,
+  tap,
+  waitUntilGone,
+} from '@/test/support/gestures';
 import { setUpPhone } from '@/test/support/phone';
 import { setUpServer } from '@/test/support/server';
 
@@ -105,7 +113,7 @@ describe('the AI coach', () => {
     await expectToSee('19 free messages left today');
   });
 
-  test('a low gets its advice offline', async () => {
+  test('a low gets its advice offline, with no notice in its way', async () => {
     await phone.openAs(await server.member(), '/ai-coach');
     await phone.goOffline();
 
@@ -113,6 +121,7 @@ describe('the AI coach', () => {
     await layOutChat();
 
     await expectToSee(/Take 15 g of fast carbohydrate now/);
+    expect(isShown(/offline|cannot be reached|AI coach is off/)).toBe(false);
   });
 
   test('a member reports a reply', async () => {
