@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import { RangeTag } from '@/components/entries/RangeTag';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
-import { Column } from '@/components/ui/layout';
+import { Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/theme';
 import { MAX_LISTED_FLAGS, type CoachedMember } from '@/core/coaches/member';
 import { describeReading } from '@/core/entries/describe';
 import type { GlucoseUnit } from '@/core/glucose/units';
@@ -24,16 +25,16 @@ export function MemberRow({
   const latest =
     lastGlucose &&
     lastGlucoseAt &&
-    `${describeReading(lastGlucose, unit)} · ${describeAge(lastGlucoseAt, now)}`;
+    `Last ${describeReading(lastGlucose, unit)} · ${describeAge(lastGlucoseAt, now)}`;
   const flags = worstMgdl !== null && (
-    <Column gap="xxs" style={{ alignItems: 'flex-end' }}>
+    <Row wraps style={{ paddingTop: space.xxs }}>
       <RangeTag mgdl={worstMgdl} />
       <Text variant="small" tone="neutral">
         {openFlags < MAX_LISTED_FLAGS
           ? plural(openFlags, 'flag')
           : `${MAX_LISTED_FLAGS - 1}+ flags`}
       </Text>
-    </Column>
+    </Row>
   );
   return (
     <Card isList>
@@ -41,9 +42,11 @@ export function MemberRow({
         title={name}
         detail={latest ?? 'No glucose readings'}
         leading={<Avatar name={name} />}
-        trailing={flags}
+
         onPress={() => router.push(`/members/${id}`)}
-      />
+      >
+        {flags}
+      </ListRow>
     </Card>
   );
 }

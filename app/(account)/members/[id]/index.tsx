@@ -19,7 +19,8 @@ export default function MemberRoute(): ReactNode {
           title={member.name}
           footer={
             <Button
-              label="Message"
+              label={member.plan === 'premium' ? 'Message' : 'Open chat (read-only)'}
+              variant={member.plan === 'premium' ? 'filled' : 'soft'}
               icon="chatbubble-outline"
               onPress={() => router.push(`/chat/${id}`)}
             />
