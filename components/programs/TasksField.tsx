@@ -1,24 +1,25 @@
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { TaskLine, TasksByWeek } from '@/components/programs/TasksByWeek';
 import { TaskSheet } from '@/components/programs/TaskSheet';
 import { Section } from '@/components/ui/Section';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import type { Task } from '@/core/programs/program';
+import { DAYS_A_WEEK, type Task } from '@/core/programs/program';
 
 export function TasksField(): ReactNode {
   const { field, fieldState } = useController<{ tasks: Task[] }, 'tasks'>({ name: 'tasks' });
   const [editing, setEditing] = useState<Task>();
   const [lastEditedDay, setLastEditedDay] = useState<number>();
   const tasks = field.value;
+  const lastDay = Number(useWatch({ name: 'weeks' })) * DAYS_A_WEEK || Infinity;
   const isNew = !tasks.some(({ id }) => id === editing?.id);
 
   function addTask(): void {
     setEditing({
       id: randomUUID(),
-      day: Math.max(0, ...tasks.map(({ day }) => day)) + 1,
+      day: Math.min(Math.max(0, ...tasks.map(({ day }) => day)) + 1, lastDay),
       text: '',
       type: 'learn',
     });
