@@ -30,11 +30,12 @@ interface CallOverProps {
 }
 
 export function CallOver({ title, error, onRejoin }: CallOverProps): ReactNode {
+  const canRejoin = !(error instanceof CallError && error.reason === 'unsupported');
   return (
     <Screen
       title={title}
       leave="close"
-      footer={<Button label="Rejoin" icon="videocam" onPress={onRejoin} />}
+      footer={canRejoin && <Button label="Rejoin" icon="videocam" onPress={onRejoin} />}
     >
       <EmptyState {...explain(error)} tone="neutral" />
     </Screen>

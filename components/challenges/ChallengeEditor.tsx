@@ -8,12 +8,12 @@ import {
   challengeFormValues,
   type TypedChallenge,
 } from '@/components/challenges/challengeForm';
+import { useLeaveUnasked } from '@/components/forms/DiscardGuard';
 import { ChoiceField, PickerField, SwitchField, TextField } from '@/components/forms/fields';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { goBack } from '@/components/navigation/goBack';
-import { AskFirst } from '@/components/ui/AskFirst';
-import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { DeleteButton } from '@/components/ui/DeleteButton';
 import { Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
 import { useLocalDay } from '@/context/clock';
@@ -25,19 +25,17 @@ import { formatDay, plural } from '@/core/wording';
 
 function DeleteChallenge({ challenge }: { challenge: Challenge }): ReactNode {
   const deletion = useDeleteChallenge(challenge.id);
+  const leave = useLeaveUnasked();
   if (challenge.phase !== 'upcoming' && challenge.participants > 0) return null;
   return (
-    <AskFirst
+    <DeleteButton
+      label="Delete challenge"
       title="Delete this challenge?"
       text={`It has ${plural(challenge.participants, 'member')}. This cannot be undone.`}
       confirmLabel="Delete"
       write={deletion}
-      onDone={goBack}
-    >
-      {(ask) => (
-        <IconButton icon="trash-outline" tone="danger" label="Delete challenge" onPress={ask} />
-      )}
-    </AskFirst>
+      onDone={leave}
+    />
   );
 }
 

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useCancelConsult } from '@/api/consults';
 import { useMe } from '@/api/me';
+import { AskFirst } from '@/components/ui/AskFirst';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/layout';
-import { ConfirmSheet } from '@/components/ui/Sheet';
 import { Tag, type TagProps } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { useShowToast } from '@/context/toasts';
@@ -35,34 +35,37 @@ interface ConsultProps {
   now: Date;
 }
 
-function CancelSheet({ consult, now, onClose }: ConsultProps & { onClose: () => void }): ReactNode {
-  const cancel = useCancelConsult(consult.id);
+function CancelButton({ consult, now, when }: ConsultProps & { when: string }): ReactNode {
   const showToast = useShowToast();
-  // Not mutate's onSuccess, which is skipped once this card has left its list.
-  async function confirm(): Promise<void> {
-    await cancel.mutateAsync();
-    showToast({ text: 'Consult cancelled' });
-  }
   return (
-    <ConfirmSheet
+    <AskFirst
       title="Cancel this consult?"
       text={
         cancellingFreesSlot(consult.start, now)
           ? 'Its time can then be booked again.'
           : `It starts in under ${FREE_SLOT_HOURS} hours, so its time cannot be booked again.`
       }
-      confirm={{ label: 'Cancel consult', onPress: () => confirm().catch(() => {}) }}
+      confirmLabel="Cancel consult"
       cancelLabel="Keep it"
-      isBusy={cancel.isPending}
-      error={cancel.error}
-      onClose={onClose}
-    />
+      write={useCancelConsult(consult.id)}
+      onDone={() => showToast({ text: 'Consult cancelled' })}
+    >
+      {(ask) => (
+        <Button
+          label="Cancel"
+          name={`Cancel ${when}`}
+          variant="plain"
+          tone="danger"
+          isSmall
+          onPress={ask}
+        />
+      )}
+    </AskFirst>
   );
 }
 
 export function ConsultCard({ consult, now }: ConsultProps): ReactNode {
   const { id, timezone } = useMe();
-  const [isCancelling, setIsCancelling] = useState(false);
   const state = consultState(consult, now);
   const isOpen = canJoin(consult, now);
   const name = otherName(consult, id);
@@ -94,20 +97,8 @@ export function ConsultCard({ consult, now }: ConsultProps): ReactNode {
               {`Join from ${JOIN_EARLY_MINUTES} minutes before`}
             </Text>
           )}
-          {state === 'booked' && (
-            <Button
-              label="Cancel"
-              name={`Cancel ${when}`}
-              variant="plain"
-              tone="danger"
-              isSmall
-              onPress={() => setIsCancelling(true)}
-            />
-          )}
+          {state === 'booked' && <CancelButton consult={consult} now={now} when={when} />}
         </Row>
-      )}
-      {isCancelling && (
-        <CancelSheet consult={consult} now={now} onClose={() => setIsCancelling(false)} />
       )}
     </Card>
   );

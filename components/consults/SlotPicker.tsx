@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useMe } from '@/api/me';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
@@ -33,6 +33,7 @@ function CoachTimes({
   onChoose: Choose;
 }): ReactNode {
   const { timezone } = useMe();
+  const minWidth = useWindowDimensions().fontScale > 1 ? '50%' : '33.3%';
   if (starts.length === 0) return null;
   return (
     <Card gap="md">
@@ -49,7 +50,7 @@ function CoachTimes({
         {starts.map((start) => {
           const time = formatTime(start, timezone);
           return (
-            <View key={start} style={styles.cell}>
+            <View key={start} style={[styles.cell, { minWidth }]}>
               <Button
                 label={time}
                 name={`${time} with ${coach.name}`}
@@ -117,5 +118,5 @@ export function SlotPicker({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xxs },
-  cell: { minWidth: '33.3%', padding: space.xxs },
+  cell: { padding: space.xxs },
 });

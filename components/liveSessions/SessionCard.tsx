@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useCancelSession } from '@/api/liveSessions';
 import { useMe } from '@/api/me';
+import { AskFirst } from '@/components/ui/AskFirst';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconBadge } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/layout';
-import { ConfirmSheet } from '@/components/ui/Sheet';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { hasOpened } from '@/core/calls/room';
@@ -15,30 +15,25 @@ import type { LiveSession } from '@/core/liveSessions/session';
 import { describeMoment, formatDuration, plural } from '@/core/wording';
 
 function CancelButton({ session }: { session: LiveSession }): ReactNode {
-  const cancel = useCancelSession(session.id);
-  const [isAsking, setIsAsking] = useState(false);
   return (
-    <>
-      <Button
-        label="Cancel"
-        name={`Cancel ${session.title}`}
-        variant="plain"
-        tone="danger"
-        isSmall
-        onPress={() => setIsAsking(true)}
-      />
-      {isAsking && (
-        <ConfirmSheet
-          title="Cancel this session?"
-          text="It leaves Community, and anyone in it is told that it has ended."
-          confirm={{ label: 'Cancel session', onPress: cancel.mutate }}
-          cancelLabel="Keep it"
-          isBusy={cancel.isPending}
-          error={cancel.error}
-          onClose={() => setIsAsking(false)}
+    <AskFirst
+      title="Cancel this session?"
+      text="It leaves Community, and anyone in it is told that it has ended."
+      confirmLabel="Cancel session"
+      cancelLabel="Keep it"
+      write={useCancelSession(session.id)}
+    >
+      {(ask) => (
+        <Button
+          label="Cancel"
+          name={`Cancel ${session.title}`}
+          variant="plain"
+          tone="danger"
+          isSmall
+          onPress={ask}
         />
       )}
-    </>
+    </AskFirst>
   );
 }
 
