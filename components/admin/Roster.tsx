@@ -1,4 +1,4 @@
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useDecideApplication } from '@/api/coaches';
 import { AskFirst } from '@/components/ui/AskFirst';
 import { Avatar } from '@/components/ui/Avatar';

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useCaptureWrites } from '@/api/drafts';
 import { useLeaveUnasked } from '@/components/forms/DiscardGuard';
 import { DeleteButton } from '@/components/ui/DeleteButton';

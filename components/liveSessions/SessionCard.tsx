@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useCancelSession } from '@/api/liveSessions';
 import { useMe } from '@/api/me';
 import { AskFirst } from '@/components/ui/AskFirst';

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { refusalOf } from '@/api/http';
 import { useChangeEnrollment, useLeaveProgram } from '@/api/programs';
 import { AskFirst } from '@/components/ui/AskFirst';
