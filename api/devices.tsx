@@ -23,7 +23,7 @@ import type { DraftOf } from '@/core/entries/entry';
 import type { Episode } from '@/core/glucose/episodes';
 import { PHONE_LINK, SYNC_PROGRESS } from '@/storage/devices';
 
-export const DEVICES_KEY = ['devices'];
+const DEVICES_KEY = ['devices'];
 
 interface Syncing {
   routine: DeviceSync;

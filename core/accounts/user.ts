@@ -5,13 +5,13 @@ import { numberBetween } from '@/core/numbers';
 import { requiredText } from '@/core/text';
 import { clockTimeSchema, zoneSchema } from '@/core/time';
 
-export const roleSchema = z.enum(['member', 'coach', 'admin']);
+const roleSchema = z.enum(['member', 'coach', 'admin']);
 export type Role = z.infer<typeof roleSchema>;
 
 export const planSchema = z.enum(['free', 'premium']);
 export type Plan = z.infer<typeof planSchema>;
 
-export const sexSchema = z.enum(['female', 'male', 'other'], 'Choose one.');
+const sexSchema = z.enum(['female', 'male', 'other'], 'Choose one.');
 export type Sex = z.infer<typeof sexSchema>;
 export const SEX_LABELS: Record<Sex, string> = { female: 'Female', male: 'Male', other: 'Other' };
 

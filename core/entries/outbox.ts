@@ -11,7 +11,7 @@ export const changeSchema = z.object({
 });
 export type Change = z.infer<typeof changeSchema>;
 
-export type SyncState = 'pending' | 'synced' | 'failed';
+type SyncState = 'pending' | 'synced' | 'failed';
 export type ShownEntry = Entry & { syncState: SyncState; refusal?: string };
 
 /** The server's entries as they will be once the outbox is sent, newest first. */

@@ -1,7 +1,7 @@
 import { entriesOfType, type Entry, type EntryOf } from '@/core/entries/entry';
 import { HOUR_MS, localDay, msBetween } from '@/core/time';
 
-export interface DaySteps {
+interface DaySteps {
   device: number;
   byHand: number;
 }

@@ -44,8 +44,8 @@ export const activityValueSchema = z.object({
 });
 
 export const weightKgSchema = numberBetween(20, 350, 'Weight must be between 20 and 350 kg.');
-export const systolicSchema = numberBetween(60, 260, 'Systolic must be between 60 and 260 mmHg.');
-export const diastolicSchema = numberBetween(30, 160, 'Diastolic must be between 30 and 160 mmHg.');
+const systolicSchema = numberBetween(60, 260, 'Systolic must be between 60 and 260 mmHg.');
+const diastolicSchema = numberBetween(30, 160, 'Diastolic must be between 30 and 160 mmHg.');
 const heartRateSchema = numberBetween(25, 250, 'Heart rate must be between 25 and 250 bpm.');
 const hba1cSchema = numberBetween(
   3,

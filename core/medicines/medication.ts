@@ -6,7 +6,7 @@ import { formatClockTime } from '@/core/wording';
 export const MAX_DOSES_A_DAY = 12;
 
 const weekdaySchema = z.enum(['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun']);
-export type Weekday = z.infer<typeof weekdaySchema>;
+type Weekday = z.infer<typeof weekdaySchema>;
 export const WEEKDAYS = weekdaySchema.options;
 export const WEEKDAY_LABELS: Record<Weekday, string> = {
   mon: 'Mon',

@@ -72,7 +72,7 @@ function waysToDivide(tokens: Facts[]): Clause[][] {
   });
 }
 
-export function hasFigure(tokens: Facts[]): boolean {
+function hasFigure(tokens: Facts[]): boolean {
   return tokens.some(
     ({ figure, pressure, minutes, span }) => figure ?? pressure ?? minutes ?? span,
   );

@@ -11,7 +11,7 @@ import { divideIntoClauses, LONGEST_CLAUSE, toClause, type Clause } from '@/core
 import { glucoseUnitOf, toDraft, type PhraseSetting } from '@/core/phrases/toDraft';
 import { tokenise, type Facts } from '@/core/phrases/tokens';
 
-export type PhraseResult =
+type PhraseResult =
   | { outcome: 'read'; drafts: Draft[] }
   /** A bare number, with each thing that it could be. */
   | { outcome: 'ambiguous'; choices: Draft[] }

@@ -11,7 +11,7 @@ import {
 } from '@/core/time';
 
 /** iOS keeps 64 pending notifications, and drops the rest. */
-export const MAX_PENDING = 60;
+const MAX_PENDING = 60;
 
 export interface Reminder {
   at: string;
@@ -19,8 +19,8 @@ export interface Reminder {
   text: string;
 }
 
-export const DOSE_TEXT = 'A dose is due. Mark it on Today.';
-export const LOGGING_TEXT = 'Time to log. It takes two taps.';
+const DOSE_TEXT = 'A dose is due. Mark it on Today.';
+const LOGGING_TEXT = 'Time to log. It takes two taps.';
 
 export function reminderKey({ at, text }: Reminder): string {
   return `${at} ${text}`;

@@ -10,7 +10,7 @@ import { formatTime, plural } from '@/core/wording';
 const CV_TARGET_PERCENT = 36;
 const AVERAGE_LABELS = { ...CONTEXT_LABELS, random: 'Other times' };
 
-export interface KeyFigure {
+interface KeyFigure {
   label: string;
   value: string;
   sentence: string;

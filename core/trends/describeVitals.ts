@@ -20,7 +20,7 @@ function difference(kind: VitalKind, start: number, current: number): string {
   return change > 0 ? `+${size}` : `−${size}`;
 }
 
-export interface VitalCourse {
+interface VitalCourse {
   start: string;
   /** Null after a single measurement. */
   change: string | null;

@@ -2,7 +2,7 @@ import type { Adherence } from '@/core/medicines/adherence';
 import { sum } from '@/core/numbers';
 import { formatCount } from '@/core/wording';
 
-export type DoseCounts = Record<'taken' | 'skipped' | 'missed', number>;
+type DoseCounts = Record<'taken' | 'skipped' | 'missed', number>;
 
 export function doseTotals({ days }: Adherence): DoseCounts {
   const total = (status: keyof DoseCounts): number => sum(days.map((day) => day[status]));

@@ -23,7 +23,7 @@ const sliceSchema = z.object({
 });
 export type Slice = z.infer<typeof sliceSchema>;
 
-export const glucoseFiguresSchema = z.object({
+const glucoseFiguresSchema = z.object({
   count: z.number(),
   meanMgdl: z.number().nullable(),
   inRangePercent: z.number().nullable(),

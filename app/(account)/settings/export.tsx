@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ExportCard } from '@/components/privacy/ExportCard';
+import { ExportCard } from '@/components/settings/ExportCard';
 import { OfflineNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
