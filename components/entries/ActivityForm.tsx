@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import {
   entryFormSchema,
@@ -43,6 +43,11 @@ export function ActivityForm(props: EntryFormProps): ReactNode {
   });
   const isStepsOnly = useWatch({ control: form.control, name: 'kind' }) === 'steps';
   const kinds = { ...ACTIVITY_LABELS, [firstKind]: ACTIVITY_LABELS[firstKind] ?? firstKind };
+
+  // A wrong duration, once hidden, would stop the save with an error that nobody sees.
+  useEffect(() => {
+    if (isStepsOnly) form.resetField('minutes');
+  }, [isStepsOnly, form]);
 
   return (
     <EntryFormScreen

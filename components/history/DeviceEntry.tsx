@@ -3,7 +3,6 @@ import { useMe } from '@/api/me';
 import { lookOf } from '@/components/entries/looks';
 import { RangeTag } from '@/components/entries/RangeTag';
 import { DeleteEntryButton } from '@/components/history/DeleteEntryButton';
-import { MealResponseCard } from '@/components/trends/MealResponse';
 import { Card } from '@/components/ui/Card';
 import { IconBadge } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/layout';
@@ -34,7 +33,7 @@ export function DeviceEntry({ entry }: { entry: Entry }): ReactNode {
           <Text tone="neutral">{describeMoment(entry.takenAt, now, timezone)}</Text>
         </Column>
       </Card>
-      {entry.type === 'meal' && <MealResponseCard mealId={entry.id} />}
+
       <Notice
         tone="neutral"
         icon={isFromFile ? 'document-text-outline' : 'watch-outline'}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useUnsentChanges } from '@/api/entries';
+import { useEntriesOnPhone, useUnsentChanges } from '@/api/entries';
 import { EntryForm } from '@/components/entries/EntryForm';
 import { useLogEntry } from '@/components/entries/useLogEntry';
 import { DeleteEntryButton } from '@/components/history/DeleteEntryButton';
@@ -9,6 +9,7 @@ import type { Entry } from '@/core/entries/entry';
 
 export function EditEntry({ entry }: { entry: Entry }): ReactNode {
   const logEntry = useLogEntry();
+  const hasReadings = useEntriesOnPhone().some(({ type }) => type === 'glucose');
   const refusal = useUnsentChanges().find((change) => change.id === entry.id)?.refusal;
   return (
     <EntryForm
@@ -25,7 +26,7 @@ export function EditEntry({ entry }: { entry: Entry }): ReactNode {
             text={`${refusal} Correct it and save again.`}
           />
         ) : (
-          entry.type === 'meal' && <MealResponseCard mealId={entry.id} />
+          entry.type === 'meal' && hasReadings && <MealResponseCard mealId={entry.id} />
         )
       }
     />

@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { useMe, useUpdateProfile } from '@/api/me';
+import { useMe, useSignOut, useUpdateProfile } from '@/api/me';
 import {
   AboutFields,
   HealthFields,
@@ -59,6 +59,7 @@ export function ProfileSteps({ step, onBack, onDone }: ProfileStepsProps): React
   const { phoneZone } = useServices();
   const form = useProfileForm(useMe());
   const update = useUpdateProfile();
+  const signOut = useSignOut();
   const question = QUESTIONS[step];
 
   // Until its first submit, the form would leave a corrected field's error showing.
@@ -89,7 +90,7 @@ export function ProfileSteps({ step, onBack, onDone }: ProfileStepsProps): React
           key={step}
           title={question.title}
           text={question.text}
-          onBack={step > 0 ? onBack : undefined}
+          onBack={step > 0 ? onBack : signOut.mutate}
           footer={<Button label="Continue" onPress={next} />}
         >
           {question.fields}

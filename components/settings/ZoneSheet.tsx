@@ -25,6 +25,11 @@ export function ZoneSheet({
       <Input
         label="City"
         hint="A large city in your zone, such as London or Chicago"
+        error={
+          wanted && matches.length === 0
+            ? 'No zone has that name. Try a capital or a larger city.'
+            : undefined
+        }
         value={search}
         onChangeText={setSearch}
         inputMode="search"

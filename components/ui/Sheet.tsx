@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton, type Action } from '@/components/ui/Button';
@@ -19,6 +19,13 @@ interface SheetProps {
 export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+
+  /** A number pad has no key to close it, and a tap meant for that must not lose what is typed. */
+  function tapOutside(): void {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else onClose();
+  }
+
   return (
     <Modal
       transparent
@@ -30,7 +37,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable
           accessible={false}
-          onPress={onClose}
+          onPress={tapOutside}
           style={[styles.outside, { minHeight: insets.top + space.lg }]}
         />
         <View aria-modal style={[styles.sheet, { paddingBottom: insets.bottom }]}>
