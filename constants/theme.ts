@@ -15,6 +15,7 @@ export const sizes = {
   tabBar: 60,
   emblem: 72,
   ring: 72,
+  shortField: 80,
   chart: 190,
 } as const;
 
@@ -40,11 +41,15 @@ export const typeScale = {
 
 /** How far system text size may enlarge text that sits in a bar of fixed height. */
 export const BAR_TEXT_SCALE = 1.2;
+/** A figure is large already. Any larger, it would push what it means off the screen. */
+export const FIGURE_TEXT_SCALE = 1.2;
+/** From this system text size, a row has no room for words and a wide control side by side. */
+export const STACKING_TEXT_SCALE = 1.3;
 
-export type Scheme = 'light' | 'dark';
+type Scheme = 'light' | 'dark';
 
 /** `strong` is readable as text on the page, on a card and on its own `soft`. */
-export interface Shades {
+interface Shades {
   strong: string;
   soft: string;
 }
@@ -115,7 +120,7 @@ const rangeFills = {
   },
 };
 
-export type Tone = 'accent' | 'neutral' | 'success' | 'warning' | 'danger' | 'info';
+type Tone = 'accent' | 'neutral' | 'success' | 'warning' | 'danger' | 'info';
 
 export interface Theme {
   scheme: Scheme;

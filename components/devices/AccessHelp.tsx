@@ -20,7 +20,7 @@ export function AccessHelp({ problem }: { problem: AccessProblem }): ReactNode {
 
   const { title, text } = {
     refused: { title: 'Access was not granted', text: `${where} You can still log by hand.` },
-    partial: { title: 'Some kinds are not shared', text: where },
+    partial: { title: 'Some data is not shared', text: where },
     nothingFound: {
       title: 'Nothing found yet',
       text: `If you expected readings, access may be off. ${where}`,

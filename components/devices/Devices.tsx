@@ -46,6 +46,7 @@ function PlatformCard({ name }: { name: string }): ReactNode {
         tone="red"
         title={name}
         detail={describeState()}
+        stacks
         trailing={isConnected && <Tag label="Connected" tone="success" />}
       />
     </Card>

@@ -49,6 +49,7 @@ export function KindList(): ReactNode {
           {...KIND_LOOKS[kind.id]}
           title={KIND_LABELS[kind.id]}
           detail={detailOf(kind, now, timezone)}
+          stacks
           trailing={<Outcome {...kind} />}
         >
           {kind.unusable > 0 && (

@@ -8,13 +8,7 @@ import { hasMoreDrafts, type Capture } from '@/core/drafts/capture';
 export function DiscardButton({ capture }: { capture: Capture }): ReactNode {
   const { discard } = useCaptureWrites();
   const leave = useLeaveUnasked();
-  const discarding = useMutation({
-    mutationFn: () => discard(capture),
-    // Not `onDone`: this button is gone as soon as its draft is.
-    onSuccess: () => {
-      if (!hasMoreDrafts(capture)) leave();
-    },
-  });
+  const discarding = useMutation({ mutationFn: () => discard(capture) });
 
   return (
     <DeleteButton
@@ -23,6 +17,7 @@ export function DiscardButton({ capture }: { capture: Capture }): ReactNode {
       text="It will not be logged."
       confirmLabel="Discard"
       write={discarding}
+      onDone={hasMoreDrafts(capture) ? undefined : leave}
     />
   );
 }

@@ -21,8 +21,8 @@ export function EarlyAdvice({
   const tone = alertFor(value.mgdl) === 'low' ? 'danger' : 'orange';
   return (
     <>
-      <Row accessible role="alert" aria-live="assertive">
-        <Text variant="heading" tone={tone} fills>
+      <Row wraps spreads accessible role="alert" aria-live="assertive">
+        <Text variant="heading" tone={tone}>
           {advice.title}
         </Text>
         <Tag label={describeReading(value, glucoseUnit)} tone={tone} icon="warning" />

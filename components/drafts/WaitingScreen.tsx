@@ -38,7 +38,7 @@ export function WaitingScreen({ capture }: { capture: Capture }): ReactNode {
       <ErrorNotice error={declining.error ?? consenting.error} />
       {!aiConsent && isOnline && (
         <Button
-          label="Agree and continue"
+          label={reading ? 'Agree to use the AI' : 'Agree and continue'}
           variant={aiVariant}
           isBusy={consenting.isPending}
           onPress={() => consenting.mutate({ aiConsent: true })}

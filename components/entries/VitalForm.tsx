@@ -50,7 +50,7 @@ export function VitalForm(props: EntryFormProps): ReactNode {
           <TextField
             name="value.numbers.0"
             label="Systolic"
-            hint="mmHg, the upper number"
+            hint="Upper, in mmHg"
             inputMode="numeric"
             isFigure
             fills
@@ -59,7 +59,7 @@ export function VitalForm(props: EntryFormProps): ReactNode {
           <TextField
             name="value.numbers.1"
             label="Diastolic"
-            hint="mmHg, the lower number"
+            hint="Lower, in mmHg"
             inputMode="numeric"
             isFigure
             fills

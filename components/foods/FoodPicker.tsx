@@ -53,7 +53,7 @@ export function FoodPicker({ isPlateEmpty, error, onAdd, onLog }: FoodPickerProp
     <>
       <Input
         label="Add a food"
-        placeholder="Search, or name your own"
+        placeholder="Search foods"
         value={query}
         onChangeText={setQuery}
         error={error}

@@ -4,9 +4,10 @@ import { useState, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useSaveFood } from '@/api/foods';
 import { toTypedItem, typedItemSchema } from '@/components/foods/typedItem';
+import { FieldRow } from '@/components/forms/FieldRow';
 import { TextField } from '@/components/forms/fields';
 import { Button } from '@/components/ui/Button';
-import { Column, Row } from '@/components/ui/layout';
+import { Column } from '@/components/ui/layout';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { foodSchema, type Food, type KeptFood } from '@/core/foods/food';
@@ -48,25 +49,17 @@ export function OwnFoodSheet({ food, name = '', onUse, onClose }: OwnFoodSheetPr
     <Sheet title={food ? 'Edit food' : 'Your own food'} onClose={onClose}>
       <FormProvider {...form}>
         <TextField name="name" label="Food" autoFocus={!food && !name} />
-        <Row isTopAligned>
+        <FieldRow>
           <TextField
             name="carbsG"
             label="Carbs"
             unit="g"
             inputMode="decimal"
             autoFocus={name !== ''}
-            fills
           />
-          <TextField
-            name="grams"
-            label="Portion"
-            unit="g"
-            inputMode="decimal"
-            hint="Optional"
-            fills
-          />
-          <TextField name="kcal" label="kcal" inputMode="decimal" hint="Optional" fills />
-        </Row>
+          <TextField name="grams" label="Portion" unit="g" inputMode="decimal" hint="Optional" />
+          <TextField name="kcal" label="kcal" inputMode="decimal" hint="Optional" />
+        </FieldRow>
         <TextField name="portion" label="Portion in words" placeholder="Optional, as in 1 bowl" />
       </FormProvider>
       <ErrorNotice error={saving.error} />

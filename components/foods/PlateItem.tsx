@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { itemSoFar, toTypedItem, type TypedItem } from '@/components/foods/typedItem';
+import { FieldRow } from '@/components/forms/FieldRow';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Input } from '@/components/ui/Input';
@@ -60,7 +61,6 @@ export function PlateItem({ index, portion, onRemove }: PlateItemProps): ReactNo
       error={errors.items?.[index]?.[figure]?.message}
       inputMode="decimal"
       selectTextOnFocus
-      fills
     />
   );
 
@@ -87,11 +87,11 @@ export function PlateItem({ index, portion, onRemove }: PlateItemProps): ReactNo
         value={SHARE_NAMES.find((share) => SHARES[share] === factor)}
         onChange={(share: Share) => scale(SHARES[share], ['grams', 'carbsG', 'kcal'])}
       />
-      <Row isTopAligned>
+      <FieldRow>
         {input('grams', 'Portion', 'g')}
         {input('carbsG', 'Carbs', 'g')}
         {input('kcal', 'kcal')}
-      </Row>
+      </FieldRow>
     </Card>
   );
 }

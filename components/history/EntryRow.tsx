@@ -32,6 +32,7 @@ export function EntryRow({ entry, person, onPress, footer }: EntryRowProps): Rea
         title={headline}
         detail={`${when} · ${subject}`}
         trailing={entry.type === 'glucose' && <RangeTag mgdl={entry.value.mgdl} />}
+        stacks
         onPress={onPress}
       >
         {entry.note ? (

@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { ImportReport, SkippedRows } from '@/core/devices/imports';
 import { formatInZone } from '@/core/time';
-import { formatCount, plural } from '@/core/wording';
+import { describeZone, formatCount, plural } from '@/core/wording';
 
 export function Skipped({ skipped }: { skipped: SkippedRows[] }): ReactNode {
   if (skipped.length === 0) return null;
@@ -40,7 +40,7 @@ export function ImportPreview({ report }: { report: ImportReport }): ReactNode {
   const facts = {
     From: formatInZone(firstAt, timezone, 'MMM d, yyyy, h:mm a'),
     To: formatInZone(lastAt, timezone, 'MMM d, yyyy, h:mm a'),
-    'Time zone': timezone.replaceAll('_', ' '),
+    'Time zone': describeZone(timezone),
     Unit: unit,
   };
   return (
@@ -53,7 +53,7 @@ export function ImportPreview({ report }: { report: ImportReport }): ReactNode {
       </Column>
       <Column gap="sm">
         {Object.entries(facts).map(([label, fact]) => (
-          <Row key={label} accessible wraps style={{ justifyContent: 'space-between' }}>
+          <Row key={label} accessible wraps spreads>
             <Text tone="neutral">{label}</Text>
             <Text variant="strong">{fact}</Text>
           </Row>

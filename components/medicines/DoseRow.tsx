@@ -98,7 +98,12 @@ export function DoseRow({
   );
 
   return (
-    <ListRow title={name} detail={`${mark?.value.dose ?? dose} · ${time}`} trailing={actions}>
+    <ListRow
+      title={name}
+      detail={`${mark?.value.dose ?? dose} · ${time}`}
+      trailing={actions}
+      stacks
+    >
       <Row gap="xs">
         <Icon name={icon} tone={tone} size={sizes.smallIcon} />
         <Text variant="label" tone={tone} fills>

@@ -43,6 +43,7 @@ export function DosesToday(): ReactNode {
             key={id}
             title={name}
             detail={`As needed · ${dose}`}
+            stacks
             trailing={
               <Button
                 label="Log"

@@ -22,7 +22,7 @@ export function AccentSwatches({
 }: Omit<ChoiceProps<AccentName>, 'options'>): ReactNode {
   const { colors, tones } = useTheme();
   return (
-    <Row role="radiogroup" gap="xs" wraps style={styles.row}>
+    <Row role="radiogroup" gap="xs" wraps spreads>
       {listOptions(ACCENT_LABELS).map(([accent, label]) => (
         <Tappable
           key={accent}
@@ -40,6 +40,5 @@ export function AccentSwatches({
 }
 
 const styles = StyleSheet.create({
-  row: { justifyContent: 'space-between' },
   swatch: { alignItems: 'center', borderRadius: radii.pill },
 });

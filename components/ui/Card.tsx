@@ -33,11 +33,11 @@ export function Card({
       style={[styles.card, isList ? styles.list : { gap: space[gap] }, style]}
     >
       {title !== undefined && (
-        <Row style={isList && styles.listTitle}>
-          <Text role="heading" variant="label" tone="neutral" fills>
+        <Row wraps spreads style={isList && styles.listTitle}>
+          <Text role="heading" variant="label" tone="neutral">
             {title}
           </Text>
-          {accessory}
+          {accessory ? <Row>{accessory}</Row> : null}
         </Row>
       )}
       {children}

@@ -3,7 +3,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { Field, type FieldProps } from '@/components/ui/Field';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
-import { fonts, radii, sizes, space, typeScale } from '@/constants/theme';
+import { FIGURE_TEXT_SCALE, fonts, radii, sizes, space, typeScale } from '@/constants/theme';
 import { themedStyles, useTheme } from '@/context/appearance';
 
 export interface InputProps
@@ -36,6 +36,7 @@ export function Input({
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           keyboardAppearance={scheme}
+          maxFontSizeMultiplier={isFigure ? FIGURE_TEXT_SCALE : undefined}
           placeholderTextColor={tones.neutral.strong}
           cursorColor={tones.accent.strong}
           style={[styles.input, isFigure && styles.figure, input.multiline && styles.multiline]}

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, Switch, useWindowDimensions, View } from 'react-native';
 import { Icon, IconBadge, type IconName } from '@/components/ui/Icon';
-import { Column } from '@/components/ui/layout';
+import { Column, Row } from '@/components/ui/layout';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { sizes, space, type ToneName } from '@/constants/theme';
+import { sizes, space, STACKING_TEXT_SCALE, type ToneName } from '@/constants/theme';
 import { useTheme } from '@/context/appearance';
 
 interface ListRowProps {
@@ -16,6 +16,8 @@ interface ListRowProps {
   leading?: ReactNode;
   /** In place of the chevron. */
   trailing?: ReactNode;
+  /** With large text, `trailing` goes under the words, which it would otherwise squeeze. */
+  stacks?: boolean;
   onPress?: () => void;
   /** More lines under the detail. */
   children?: ReactNode;
@@ -28,9 +30,12 @@ export function ListRow({
   tone,
   leading,
   trailing,
+  stacks,
   onPress,
   children,
 }: ListRowProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const isStacked = stacks && fontScale >= STACKING_TEXT_SCALE;
   const content = (
     <>
       {icon ? <IconBadge name={icon} tone={tone} /> : leading}
@@ -42,8 +47,9 @@ export function ListRow({
           </Text>
         ) : null}
         {children}
+        {isStacked && trailing ? <Row style={styles.stacked}>{trailing}</Row> : null}
       </Column>
-      {trailing}
+      {!isStacked && trailing}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
@@ -80,6 +86,7 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactNod
 }
 
 const styles = StyleSheet.create({
+  stacked: { paddingTop: space.xs },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { typeScale, type ToneName } from '@/constants/theme';
+import { FIGURE_TEXT_SCALE, typeScale, type ToneName } from '@/constants/theme';
 import { useTheme } from '@/context/appearance';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale;
   /** `neutral` is the grey of secondary text. */
   tone?: ToneName;
@@ -24,6 +24,7 @@ export function Text({
   const color = tone ? tones[tone].strong : colors.text;
   return (
     <NativeText
+      maxFontSizeMultiplier={variant === 'figure' ? FIGURE_TEXT_SCALE : undefined}
       {...rest}
       style={[
         typeScale[variant],

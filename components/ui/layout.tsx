@@ -23,14 +23,22 @@ export function Column({
   );
 }
 
+interface RowProps extends GroupProps {
+  wraps?: boolean;
+  isTopAligned?: boolean;
+  /** Puts the first child at one end and the last at the other. */
+  spreads?: boolean;
+}
+
 export function Row({
   gap = 'sm',
   fills,
   wraps,
   isTopAligned,
+  spreads,
   style,
   ...rest
-}: GroupProps & { wraps?: boolean; isTopAligned?: boolean }): ReactNode {
+}: RowProps): ReactNode {
   return (
     <View
       {...rest}
@@ -40,6 +48,7 @@ export function Row({
         fills && styles.fills,
         wraps && styles.wraps,
         isTopAligned && styles.top,
+        spreads && styles.spread,
         style,
       ]}
     />
@@ -52,4 +61,5 @@ const styles = StyleSheet.create({
   wraps: { flexWrap: 'wrap' },
   centered: { alignItems: 'center' },
   top: { alignItems: 'flex-start' },
+  spread: { justifyContent: 'space-between' },
 });

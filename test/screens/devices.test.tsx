@@ -27,7 +27,7 @@ async function connectAndSync() {
 
 test.each([
   [{ access: 'refused' }, /In the Health app.*still log by hand/],
-  [{ refusedKinds: ['sleep'] }, 'Some kinds are not shared'],
+  [{ refusedKinds: ['sleep'] }, 'Some data is not shared'],
   [{}, 'Nothing found yet'],
 ])('a platform with %j gets its explanation', async (platform, explanation) => {
   Object.assign(phone.services.healthSource, platform);

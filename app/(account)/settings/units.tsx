@@ -38,7 +38,7 @@ export default function UnitsRoute(): ReactNode {
         <ListRow
           icon="globe-outline"
           title={describeZone(me.timezone)}
-          detail="Sets when your days begin and your reminders fire"
+          detail="Your days and reminders follow it"
           onPress={() => setIsPickingZone(true)}
         />
       </Card>
