@@ -1,15 +1,18 @@
 import type { ReactNode } from 'react';
 import { useEntriesOnPhone, useUnsentChanges } from '@/api/entries';
+import { useMe } from '@/api/me';
 import { EntryForm } from '@/components/entries/EntryForm';
 import { useLogEntry } from '@/components/entries/useLogEntry';
 import { DeleteEntryButton } from '@/components/history/DeleteEntryButton';
 import { MealResponseCard } from '@/components/trends/MealResponse';
 import { Notice } from '@/components/ui/Notice';
 import type { Entry } from '@/core/entries/entry';
+import { tracksGlucose } from '@/core/today/shortcuts';
 
 export function EditEntry({ entry }: { entry: Entry }): ReactNode {
   const logEntry = useLogEntry();
   const hasReadings = useEntriesOnPhone().some(({ type }) => type === 'glucose');
+  const showsResponse = tracksGlucose(useMe()) || hasReadings;
   const refusal = useUnsentChanges().find((change) => change.id === entry.id)?.refusal;
   return (
     <EntryForm
@@ -26,7 +29,7 @@ export function EditEntry({ entry }: { entry: Entry }): ReactNode {
             text={`${refusal} Correct it and save again.`}
           />
         ) : (
-          entry.type === 'meal' && hasReadings && <MealResponseCard mealId={entry.id} />
+          entry.type === 'meal' && showsResponse && <MealResponseCard mealId={entry.id} />
         )
       }
     />

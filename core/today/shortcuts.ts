@@ -5,13 +5,16 @@ type Shortcut = 'glucose' | 'meal' | 'weight' | 'steps' | 'sleep';
 const GLUCOSE_CONDITIONS: Condition[] = ['type1', 'type2', 'prediabetes'];
 const EVERYDAY: Shortcut[] = ['meal', 'weight', 'steps', 'sleep'];
 
-/** Ordered by the profile and not by what is logged, so that no button moves between visits. */
-export function shortcutsFor({
-  conditions,
-  goals,
-}: Pick<Profile, 'conditions' | 'goals'>): Shortcut[] {
-  const tracksGlucose =
+type Health = Pick<Profile, 'conditions' | 'goals'>;
+
+export function tracksGlucose({ conditions, goals }: Health): boolean {
+  return (
     goals.includes('bloodSugar') ||
-    conditions.some((condition) => GLUCOSE_CONDITIONS.includes(condition));
-  return tracksGlucose ? ['glucose', ...EVERYDAY] : [...EVERYDAY, 'glucose'];
+    conditions.some((condition) => GLUCOSE_CONDITIONS.includes(condition))
+  );
+}
+
+/** Ordered by the profile and not by what is logged, so that no button moves between visits. */
+export function shortcutsFor(health: Health): Shortcut[] {
+  return tracksGlucose(health) ? ['glucose', ...EVERYDAY] : [...EVERYDAY, 'glucose'];
 }
