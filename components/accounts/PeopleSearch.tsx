@@ -9,6 +9,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Loaded } from '@/components/ui/Loaded';
 import { accountCode, type ListedPerson } from '@/core/accounts/directory';
 
+const ROLE_SUFFIXES = { member: '', coach: ' · Coach', admin: ' · Admin' };
+
 export function PeopleSearch({ onPick }: { onPick: (person: ListedPerson) => void }): ReactNode {
   const [search, setSearch] = useState('');
   const found = usePeopleSearch(search);
@@ -36,7 +38,7 @@ export function PeopleSearch({ onPick }: { onPick: (person: ListedPerson) => voi
                 <ListRow
                   key={person.id}
                   title={person.name}
-                  detail={`${accountCode(person.id)} · ${person.role}`}
+                  detail={accountCode(person.id) + ROLE_SUFFIXES[person.role]}
                   leading={<Avatar name={person.name} />}
                   trailing={<PremiumTag isPremium={person.plan === 'premium'} />}
                   onPress={() => onPick(person)}
