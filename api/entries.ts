@@ -8,12 +8,13 @@ import { usePages, useRead, type Pages } from '@/api/requests';
 import { keepSending } from '@/api/retryLoop';
 import type { Entry, EntryType } from '@/core/entries/entry';
 import type { HistoryItem } from '@/core/entries/history';
-import type { Change } from '@/core/entries/outbox';
+import { withAcceptedChanges, type Change } from '@/core/entries/outbox';
 import type { Period } from '@/core/time';
 import { OUTBOX, TODAYS_ENTRIES } from '@/storage/entries';
 
 /** Every read that depends on entries has a key that starts with this one. */
 export const ENTRIES_KEY = ['entries'];
+const TODAY_KEY = [...ENTRIES_KEY, 'today'];
 
 export function useHistory(memberId: string, type?: EntryType): Pages<HistoryItem> {
   return usePages(ENTRIES_KEY, '/v1/history', 'entries', { memberId, type });
@@ -25,7 +26,7 @@ export function useSensorReadings(memberId: string, period: Period): Pages<Entry
 }
 
 export function useTodaysEntries(day: string): UseQueryResult<Entry[]> {
-  return useKeptList([...ENTRIES_KEY, 'today', day], TODAYS_ENTRIES, async (http) => {
+  return useKeptList([...TODAY_KEY, day], TODAYS_ENTRIES, async (http) => {
     const { data } = await http.get<{ entries: Entry[] }>('/v1/today');
     return data.entries;
   });
@@ -83,10 +84,19 @@ export function useEntryWrites(): EntryWrites {
 export function useOutboxSender(): void {
   const { http } = useAccount();
   const outbox = useShelf(OUTBOX);
+  const copies = useShelf(TODAYS_ENTRIES);
   const queryClient = useQueryClient();
 
   useEffect(() => {
-    const refresh = (): Promise<void> => refreshReads(queryClient, ENTRIES_KEY);
-    return keepSending(outbox, () => sendOutbox(http, outbox, refresh));
-  }, [http, outbox, queryClient]);
+    /** The refresh can fail, and a dose that was just marked must not show as due again. */
+    async function showAccepted(changes: Change[]): Promise<void> {
+      await copies.replaceAll(withAcceptedChanges(copies.list(), changes)).catch(() => {});
+      queryClient.setQueriesData<Entry[]>({ queryKey: TODAY_KEY }, (entries = []) =>
+        withAcceptedChanges(entries, changes),
+      );
+      await refreshReads(queryClient, ENTRIES_KEY);
+    }
+
+    return keepSending(outbox, () => sendOutbox(http, outbox, showAccepted));
+  }, [http, outbox, copies, queryClient]);
 }

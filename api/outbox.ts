@@ -26,13 +26,13 @@ async function sendDelete(http: AxiosInstance, { id }: Change): Promise<void> {
 }
 
 /**
- * A change leaves the outbox only after the server has answered for it and `refresh` has run,
+ * A change leaves the outbox only after the server has answered for it and `onAccepted` has run,
  * so an entry is never missing from the screen in between.
  */
 export async function sendOutbox(
   http: AxiosInstance,
   outbox: Shelf<Change>,
-  refresh: () => Promise<void>,
+  onAccepted: (changes: Change[]) => Promise<void>,
 ): Promise<void> {
   const nextRound = (): Change[] =>
     outbox
@@ -48,7 +48,7 @@ export async function sendOutbox(
     for (const change of round) {
       if (change.action === 'delete') await sendDelete(http, change);
     }
-    await refresh();
+    await onAccepted(round.filter(({ id }) => !refusals.has(id)));
     for (const change of round) {
       const refusal = refusals.get(change.id);
       await outbox.settle(change, refusal ? { ...change, refusal } : null);

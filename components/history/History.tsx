@@ -15,7 +15,7 @@ import { useIsOnline } from '@/context/connection';
 import type { Person } from '@/core/accounts/user';
 import { TYPE_LABELS } from '@/core/entries/describe';
 import { type Entry, type EntryType } from '@/core/entries/entry';
-import { historyRows, type HistoryRow } from '@/core/entries/history';
+import { historyRows, withCopies, type HistoryRow } from '@/core/entries/history';
 import { localDay } from '@/core/time';
 import { describeDay } from '@/core/wording';
 
@@ -32,7 +32,8 @@ export function History({ person }: { person: Person }): ReactNode {
   const unsent = useUnsentChanges().filter(({ entry }) => isListed(entry));
   const onPhone = useEntriesOnPhone().filter(isListed);
   const hasFailed = pages.failureCount > 0;
-  const rows = historyRows(pages.data ?? (hasFailed || !isOnline ? onPhone : []), unsent);
+  const items = withCopies(pages.data ?? [], hasFailed || !isOnline ? onPhone : []);
+  const rows = historyRows(items, unsent);
   const open = isMine ? (id: string) => router.push(`/entries/${id}`) : undefined;
 
   function cardOf(row: HistoryRow): ReactNode {
@@ -73,7 +74,7 @@ export function History({ person }: { person: Person }): ReactNode {
             <Notice
               tone="neutral"
               icon="cloud-offline-outline"
-              text="History did not load fully, so some entries may be missing."
+              text="History did not load, so this list may be incomplete or out of date."
               action={{ label: 'Try again', onPress: () => pages.refetch() }}
             />
           )}

@@ -43,6 +43,15 @@ function foldNights(fragments: ShownEntry[]): HistoryRow[] {
   });
 }
 
+/** For a list that failed to load or refresh: the phone's own copies fill in for it. */
+export function withCopies(items: HistoryItem[], copies: Entry[]): HistoryItem[] {
+  const byId = new Map(items.map((item) => [item.id, item]));
+  for (const copy of copies) {
+    if (byId.get(copy.id)?.type !== 'sensorDay') byId.set(copy.id, copy);
+  }
+  return [...byId.values()];
+}
+
 /** What History lists, newest first: the server's items, with the outbox applied. */
 export function historyRows(items: HistoryItem[], unsent: Change[]): HistoryRow[] {
   const entries = withUnsentChanges(

@@ -29,3 +29,13 @@ export function withUnsentChanges(entries: Entry[], changes: Change[]): ShownEnt
     }));
   return [...synced, ...unsent].sort(newestFirst);
 }
+
+/** A list of the server's entries, once it has accepted these changes. */
+export function withAcceptedChanges(entries: Entry[], changes: Change[]): Entry[] {
+  const byId = new Map(entries.map((entry) => [entry.id, entry]));
+  for (const { id, action, entry } of changes) {
+    if (action === 'save') byId.set(id, entry);
+    else byId.delete(id);
+  }
+  return [...byId.values()];
+}

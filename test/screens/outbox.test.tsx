@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Axios } from 'axios';
 import { HOUR_MS, shiftInstant } from '@/core/time';
 import { NOW } from '@/test/support/clock';
 import { glucose } from '@/test/support/entries';
@@ -79,6 +80,21 @@ test('a lost reply makes no duplicate', async () => {
 
   await outboxEmpties();
   await expectWeights(member, [82]);
+});
+
+test('a sent entry stays on Today when every read after it fails', async () => {
+  await phone.openAs(await server.member());
+  const { request } = Axios.prototype;
+  const failingReads = jest.spyOn(Axios.prototype, 'request').mockImplementation(function (config) {
+    return config.method === 'get'
+      ? Promise.reject(new Error('No signal'))
+      : request.call(this, config);
+  });
+
+  await logWeight('82');
+  await outboxEmpties().finally(() => failingReads.mockRestore());
+
+  expect(isShown('82 kg')).toBe(true);
 });
 
 describe('after a 401 with an entry unsent', () => {
