@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { ChallengeList } from '@/components/challenges/ChallengeList';
 import { CircleList } from '@/components/circles/CircleList';
-import { UnreadUpdates } from '@/components/community/notices';
+import { UnreadUpdates } from '@/components/community/UnreadUpdates';
 import { SessionList } from '@/components/liveSessions/SessionList';
 import { TabScreen } from '@/components/navigation/TabScreen';
 import { IconButton } from '@/components/ui/Button';

@@ -4,7 +4,7 @@ import { TodayNudge } from '@/components/aiCoach/TodayNudge';
 import { RecentEpisodes } from '@/components/alerts/RecentEpisodes';
 import { ActiveChallenges } from '@/components/challenges/ActiveChallenges';
 import { NewCoachNotices } from '@/components/coaches/NewCoachNotices';
-import { UnreadUpdates } from '@/components/community/notices';
+import { UnreadUpdates } from '@/components/community/UnreadUpdates';
 import { ConsultNotices } from '@/components/consults/ConsultNotices';
 import { SyncProgress } from '@/components/devices/SyncProgress';
 import { WaitingCaptures } from '@/components/drafts/WaitingCaptures';

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useMe } from '@/api/me';
 import { PlanCard } from '@/components/billing/PlanCard';
 import { Badges } from '@/components/challenges/Badges';
-import { CommunityProfileRow } from '@/components/community/rows';
 import { DevicesRow } from '@/components/devices/DevicesRow';
 import { LOOKS } from '@/components/entries/looks';
 import { TabScreen } from '@/components/navigation/TabScreen';
@@ -60,7 +59,11 @@ export default function ProfileRoute(): ReactNode {
           detail="Coaches, the AI and location"
           onPress={open('/settings/privacy')}
         />
-        <CommunityProfileRow />
+        <ListRow
+          icon="people-outline"
+          title="Community settings"
+          onPress={open('/community/settings')}
+        />
       </Card>
       <Card title="Account" isList>
         <ListRow
