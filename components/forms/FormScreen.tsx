@@ -4,6 +4,7 @@ import { DiscardGuard } from '@/components/forms/DiscardGuard';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Screen, type ScreenProps } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import type { ToneName } from '@/constants/theme';
 
 interface FormScreenProps<Typed extends FieldValues, Valid> extends Pick<
@@ -25,7 +26,9 @@ export function FormScreen<Typed extends FieldValues, Valid>({
   children,
   ...screen
 }: FormScreenProps<Typed, Valid>): ReactNode {
-  const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
+  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({
+    control: form.control,
+  });
   const [error, setError] = useState<unknown>();
   // A second tap can land before the button has re-rendered as busy.
   const isUnderWay = useRef(false);
@@ -41,6 +44,11 @@ export function FormScreen<Typed extends FieldValues, Valid>({
   const footer = (
     <>
       <ErrorNotice error={error} />
+      {Object.keys(errors).length > 0 && (
+        <Text variant="small" tone="danger" isCentered>
+          Something above needs another look.
+        </Text>
+      )}
       <Button label={submitLabel} tone={submitTone} isBusy={isSubmitting} onPress={submit} />
     </>
   );
