@@ -22,21 +22,21 @@ export const sizes = {
 export const opacities = { pressed: 0.6, disabled: 0.45, band: 0.14 } as const;
 
 export const fonts = {
-  regular: 'Inter_400Regular',
-  semibold: 'Inter_600SemiBold',
-  bold: 'Inter_700Bold',
+  regular: 'Figtree_400Regular',
+  semibold: 'Figtree_600SemiBold',
+  bold: 'Figtree_700Bold',
 } as const;
 
 export const typeScale = {
-  figure: { fontFamily: fonts.bold, fontSize: 44, lineHeight: 52, letterSpacing: -1 },
-  title: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
-  heading: { fontFamily: fonts.semibold, fontSize: 22, lineHeight: 28, letterSpacing: -0.3 },
-  subheading: { fontFamily: fonts.semibold, fontSize: 18, lineHeight: 24, letterSpacing: -0.2 },
-  body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22, letterSpacing: -0.1 },
-  strong: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 22, letterSpacing: -0.1 },
+  figure: { fontFamily: fonts.bold, fontSize: 44, lineHeight: 52, letterSpacing: -0.5 },
+  title: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.3 },
+  heading: { fontFamily: fonts.semibold, fontSize: 22, lineHeight: 28 },
+  subheading: { fontFamily: fonts.semibold, fontSize: 18, lineHeight: 24 },
+  body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
+  strong: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 22 },
   small: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
   label: { fontFamily: fonts.semibold, fontSize: 13, lineHeight: 18 },
-  tiny: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 14, letterSpacing: -0.2 },
+  tiny: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 14 },
 } as const;
 
 /** How far system text size may enlarge text that sits in a bar of fixed height. */

@@ -39,7 +39,7 @@ export function TabScreen({
     <Column>
       <Row style={styles.largeTitle}>
         <View style={styles.fills}>
-          <Text role="heading" variant="title">
+          <Text role="heading" variant="title" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
             {title}
           </Text>
           {subtitle !== undefined && (

@@ -97,7 +97,12 @@ export function Screen({
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text variant="small" tone="neutral" numberOfLines={1}>
+            <Text
+              variant="small"
+              tone="neutral"
+              numberOfLines={1}
+              maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            >
               {subtitle}
             </Text>
           )}
