@@ -122,7 +122,8 @@ test('deleting an entry does not ask about the changes made to it', async () => 
   await tap('Delete entry');
   await tap('Delete');
 
-  await eventually(() => expect(phone.app.getPathname()).toBe('/history'));
+  await eventually(async () => expect(await member.entries()).toEqual([]));
+  expect(phone.app.getPathname()).toBe('/history');
 });
 
 describe('in a form that was left open for two hours', () => {
@@ -133,6 +134,7 @@ describe('in a form that was left open for two hours', () => {
 
   test('a low is a current one', async () => {
     await phone.openAs(await server.member(), '/log/glucose');
+    await phone.goOffline();
     await comeBackLater();
 
     await fill('Reading', '60');
