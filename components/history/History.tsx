@@ -14,7 +14,7 @@ import { useLocalDay } from '@/context/clock';
 import { useIsOnline } from '@/context/connection';
 import type { Person } from '@/core/accounts/user';
 import { TYPE_LABELS } from '@/core/entries/describe';
-import { type Entry, type EntryType } from '@/core/entries/entry';
+import type { Entry, EntryType } from '@/core/entries/entry';
 import { historyRows, withCopies, type HistoryRow } from '@/core/entries/history';
 import { localDay } from '@/core/time';
 import { describeDay } from '@/core/wording';
