@@ -27,15 +27,17 @@ function useNotifications(reminders: Reminder[], isAllowed: boolean): void {
 
 function useInAppReminders(reminders: Reminder[], isNeeded: boolean): void {
   const now = useNow().toISOString();
-  const checkedUntil = useRef(now);
+  const announcedUntil = useRef(now);
   const showToast = useShowToast();
 
   useEffect(() => {
     const fired = reminders.find(
-      ({ at }) => at > checkedUntil.current && at <= now && msBetween(at, now) < ANNOUNCE_WITHIN_MS,
+      ({ at }) =>
+        at > announcedUntil.current && at <= now && msBetween(at, now) < ANNOUNCE_WITHIN_MS,
     );
-    checkedUntil.current = now;
-    if (fired && isNeeded) showToast({ text: fired.text });
+    if (!fired) return;
+    announcedUntil.current = now;
+    if (isNeeded) showToast({ text: fired.text });
   }, [reminders, now, isNeeded, showToast]);
 }
 
