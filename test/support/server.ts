@@ -8,6 +8,8 @@ import { createFakeAi } from '@/test/support/fakeAi';
 import { peopleOf } from '@/test/support/people';
 import { closeSockets } from '@/test/support/sockets';
 
+const DEADLOCK = '40P01';
+
 /** Takes a login's name as its ID token. The real checks have tests of their own. */
 const trustingIdentity = {
   issuer: 'https://provider.invalid',
@@ -81,7 +83,10 @@ export function setUpServer({ services = () => ({}), options = {}, sharesData = 
   beforeEach(async () => {
     if (sharesData) return;
     clock.set(NOW);
-    await resetTables();
+    // A request that the last test left under way can deadlock with this, and is then over.
+    await resetTables().catch((error) =>
+      error.code === DEADLOCK ? resetTables() : Promise.reject(error),
+    );
   });
 
   afterEach(closeSockets);
