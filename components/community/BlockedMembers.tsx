@@ -29,6 +29,7 @@ export function BlockedMembers(): ReactNode {
                 key={id}
                 title={name}
                 leading={<Avatar name={name} />}
+                stacks
                 trailing={
                   <Button
                     label="Unblock"

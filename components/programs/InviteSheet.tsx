@@ -45,6 +45,7 @@ export function InviteSheet({
         tone="neutral"
         title={title}
         detail={`${plural(weeks, 'week')} · ${premium ? 'Premium' : 'Free'}`}
+        stacks
         trailing={action}
       />
     );
