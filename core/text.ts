@@ -4,7 +4,7 @@ import { z } from 'zod';
 const BROKEN_EMOJI = /[\uD800-\uDFFF]/gu;
 
 /** PostgreSQL fails a whole statement over one NUL or half an emoji. */
-export function storableText(text: string): string {
+function storableText(text: string): string {
   return text.replaceAll('\0', '').replace(BROKEN_EMOJI, '\uFFFD');
 }
 

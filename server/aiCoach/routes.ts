@@ -12,10 +12,8 @@ import { listExchanges } from '@/server/aiCoach/exchanges';
 import { listNudges, markNudgesRead } from '@/server/aiCoach/nudges';
 import { listOpenReports, markReviewed, reportReply } from '@/server/aiCoach/reports';
 import { doneSchema, idParamsSchema, type Api } from '@/server/http/api';
-import { pageQuerySchema } from '@/server/http/paging';
+import { nextSchema, pageQuerySchema } from '@/server/http/paging';
 import type { ServerServices } from '@/server/services';
-
-const next = z.string().nullable();
 
 export function aiCoachRoutes(api: Api, services: ServerServices): void {
   const { db, now } = services;
@@ -49,7 +47,7 @@ export function aiCoachRoutes(api: Api, services: ServerServices): void {
     schema: {
       summary: 'My messages to the AI coach with their replies, newest first',
       querystring: pageQuerySchema,
-      response: { 200: z.object({ messages: z.array(exchangeSchema), next }) },
+      response: { 200: z.object({ messages: z.array(exchangeSchema), next: nextSchema }) },
     },
     handler: async ({ user, query }) => {
       const page = await listExchanges(db, user.id, query);
@@ -82,7 +80,7 @@ export function aiCoachRoutes(api: Api, services: ServerServices): void {
     schema: {
       summary: 'Reported replies that wait for review, oldest first',
       querystring: pageQuerySchema,
-      response: { 200: z.object({ reports: z.array(reportedReplySchema), next }) },
+      response: { 200: z.object({ reports: z.array(reportedReplySchema), next: nextSchema }) },
     },
     handler: async ({ query }) => {
       const page = await listOpenReports(db, query);

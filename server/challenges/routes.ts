@@ -16,7 +16,7 @@ import {
   readChallenge,
 } from '@/server/challenges/read';
 import { doneSchema, idParamsSchema as params, type Api } from '@/server/http/api';
-import { pageQuerySchema } from '@/server/http/paging';
+import { nextSchema, pageQuerySchema } from '@/server/http/paging';
 import type { ServerServices } from '@/server/services';
 
 const boardPageSchema = pageQuerySchema.extend({
@@ -107,7 +107,7 @@ export function challengeRoutes(api: Api, { db, now }: ServerServices): void {
       summary: 'The whole leaderboard, a page at a time',
       params,
       querystring: boardPageSchema,
-      response: { 200: z.object({ rows: z.array(boardRowSchema), next: z.string().nullable() }) },
+      response: { 200: z.object({ rows: z.array(boardRowSchema), next: nextSchema }) },
     },
     handler: async ({ user, params, query }) => {
       await findChallenge(db, params.id);

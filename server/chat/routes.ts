@@ -3,7 +3,7 @@ import { conversationSchema, messageSchema } from '@/core/chat/message';
 import { listConversations, sideIn } from '@/server/chat/conversations';
 import { listMessages } from '@/server/chat/messages';
 import { idParamsSchema, type Api } from '@/server/http/api';
-import { pageQuerySchema } from '@/server/http/paging';
+import { nextSchema, pageQuerySchema } from '@/server/http/paging';
 import type { ServerServices } from '@/server/services';
 
 export function chatRoutes(api: Api, { db, now }: ServerServices): void {
@@ -21,7 +21,7 @@ export function chatRoutes(api: Api, { db, now }: ServerServices): void {
       params: idParamsSchema,
       querystring: pageQuerySchema,
       response: {
-        200: z.object({ messages: z.array(messageSchema), next: z.string().nullable() }),
+        200: z.object({ messages: z.array(messageSchema), next: nextSchema }),
       },
     },
     handler: async ({ user, params, query }) => {

@@ -5,11 +5,11 @@ import { blockAuthor, listBlocks, unblock } from '@/server/circles/blocks';
 import { listComments, listFeed, readPost } from '@/server/circles/read';
 import { addComment, addPost, deletePost } from '@/server/circles/write';
 import { doneSchema, idParamsSchema as params, type Api } from '@/server/http/api';
-import { pageQuerySchema as querystring } from '@/server/http/paging';
+import { nextSchema, pageQuerySchema as querystring } from '@/server/http/paging';
 import type { ServerServices } from '@/server/services';
 
 const one = { 200: postSchema };
-const page = { 200: z.object({ posts: z.array(postSchema), next: z.string().nullable() }) };
+const page = { 200: z.object({ posts: z.array(postSchema), next: nextSchema }) };
 const done = { 200: doneSchema };
 
 export function postRoutes(api: Api, { db, now }: ServerServices): void {

@@ -9,7 +9,7 @@ import { findEntry, listEntries } from '@/server/entries/read';
 import { deleteEntry } from '@/server/entries/remove';
 import { storeEntries } from '@/server/entries/save';
 import { doneSchema, idParamsSchema, type Api } from '@/server/http/api';
-import { pageQuerySchema } from '@/server/http/paging';
+import { nextSchema, pageQuerySchema } from '@/server/http/paging';
 import type { ServerServices } from '@/server/services';
 
 const BATCH_LIMIT_BYTES = 4 * 1024 * 1024;
@@ -46,7 +46,7 @@ export function entryRoutes(api: Api, { db, now }: ServerServices): void {
     schema: {
       summary: 'Entries, newest first',
       querystring: entriesQuerySchema,
-      response: { 200: z.object({ entries: z.array(entrySchema), next: z.string().nullable() }) },
+      response: { 200: z.object({ entries: z.array(entrySchema), next: nextSchema }) },
     },
     handler: async ({ user, query }) => {
       const member = await readableMember(db, user, query.memberId);
@@ -60,7 +60,7 @@ export function entryRoutes(api: Api, { db, now }: ServerServices): void {
       summary: "Entries, newest first, with each day's sensor readings folded into one item",
       querystring: historyQuerySchema,
       response: {
-        200: z.object({ entries: z.array(historyItemSchema), next: z.string().nullable() }),
+        200: z.object({ entries: z.array(historyItemSchema), next: nextSchema }),
       },
     },
     handler: async ({ user, query }) => {

@@ -13,7 +13,7 @@ import type { UserRow } from '@/server/accounts/tables';
 import { findParticipation } from '@/server/challenges/participations';
 import { readPost } from '@/server/circles/read';
 import { doneSchema, idParamsSchema as params, type Api } from '@/server/http/api';
-import { pageQuerySchema } from '@/server/http/paging';
+import { nextSchema, pageQuerySchema } from '@/server/http/paging';
 import { denyAppeal } from '@/server/moderation/appeals';
 import { readCaseFile } from '@/server/moderation/caseFile';
 import { caseOfPost, caseOfRow, type Moderator } from '@/server/moderation/cases';
@@ -27,7 +27,6 @@ import type { ServerServices } from '@/server/services';
 const config: FastifyContextConfig = { roles: ['admin'] };
 const done = { 200: doneSchema };
 const opened = { 200: z.object({ id: z.string() }) };
-const next = z.string().nullable();
 
 export function moderationRoutes(api: Api, { db, now }: ServerServices): void {
   const by = (admin: UserRow): Moderator => ({ adminId: admin.id, now: now() });
@@ -37,7 +36,7 @@ export function moderationRoutes(api: Api, { db, now }: ServerServices): void {
     schema: {
       summary: 'The report queue: urgent cases first, then the oldest',
       querystring: pageQuerySchema.extend({ filter: queueFilterSchema.default('all') }),
-      response: { 200: z.object({ cases: z.array(queueItemSchema), next }) },
+      response: { 200: z.object({ cases: z.array(queueItemSchema), next: nextSchema }) },
     },
     handler: async ({ query }) => {
       const page = await listQueue(db, query);
@@ -113,7 +112,7 @@ export function moderationRoutes(api: Api, { db, now }: ServerServices): void {
     schema: {
       summary: 'The moderation log, newest first',
       querystring: pageQuerySchema,
-      response: { 200: z.object({ decisions: z.array(logEntrySchema), next }) },
+      response: { 200: z.object({ decisions: z.array(logEntrySchema), next: nextSchema }) },
     },
     handler: async ({ query }) => {
       const page = await listLog(db, query);

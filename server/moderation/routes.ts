@@ -4,7 +4,7 @@ import { noticeSchema } from '@/core/moderation/notice';
 import { filedReportSchema, postReportSchema, rowReportSchema } from '@/core/moderation/report';
 import { instantSchema } from '@/core/time';
 import { doneSchema, idParamsSchema as params, type Api } from '@/server/http/api';
-import { pageQuerySchema } from '@/server/http/paging';
+import { nextSchema, pageQuerySchema } from '@/server/http/paging';
 import { appeal } from '@/server/moderation/appeals';
 import { listNotices, markNoticesRead } from '@/server/moderation/notices';
 import { reportPost, reportRow } from '@/server/moderation/reports';
@@ -36,7 +36,7 @@ export function reportRoutes(api: Api, { db, now }: ServerServices): void {
     schema: {
       summary: 'Decisions about me and the outcomes of my reports, newest first',
       querystring: pageQuerySchema,
-      response: { 200: z.object({ notices: z.array(noticeSchema), next: z.string().nullable() }) },
+      response: { 200: z.object({ notices: z.array(noticeSchema), next: nextSchema }) },
     },
     handler: async ({ user, query }) => {
       const { rows, next } = await listNotices(db, user.id, query);

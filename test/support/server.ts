@@ -17,7 +17,7 @@ const trustingIdentity = {
   verify: async (login) => ({ issuer: DEV_ISSUER, subject: login }),
 };
 
-export function testServices(database, overrides = {}) {
+function testServices(database, overrides = {}) {
   return {
     db: database.db,
     databaseUrl: database.url,
