@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { expectToSee, fill, tap } from '@/test/support/gestures';
 import { setUpPhone } from '@/test/support/phone';
 import { setUpServer } from '@/test/support/server';
@@ -5,16 +6,28 @@ import { setUpServer } from '@/test/support/server';
 const server = setUpServer();
 const phone = setUpPhone(server);
 
-test('55 mg/dL shows the low alert and gives the coach one flag', async () => {
-  const { member, coach } = await server.memberWithCoach();
+async function log55(member) {
   await phone.openAs(member);
-
   await tap('Log glucose');
   await fill('Reading', '55');
   await tap('Save');
+}
+
+test('55 mg/dL shows the low alert', async () => {
+  await log55(await server.member());
 
   await expectToSee('Low glucose');
   await expectToSee(/15 g of fast carbohydrate/);
+});
+
+test("the coach's member list then shows 1 flag", async () => {
+  const { member, coach } = await server.memberWithCoach();
+  await log55(member);
   await expectToSee(/Flagged for your coach/);
-  expect((await coach.get('/v1/coach/members')).data.members).toMatchObject([{ openFlags: 1 }]);
+
+  await AsyncStorage.clear();
+  await phone.openAs(coach);
+  await tap('Coach');
+
+  await expectToSee('1 flag');
 });
