@@ -24,6 +24,7 @@ async function tellContacts({ db, io, now, user }: SocketContext): Promise<void>
 
 export async function arrive(context: SocketContext): Promise<void> {
   const { db, now, socket, user } = context;
+  if (socket.disconnected) return;
 
   function renew(): Promise<unknown> {
     return db

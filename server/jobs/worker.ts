@@ -28,6 +28,8 @@ export async function startJobs(
     pgPool,
     concurrency: jobs.length,
     noHandleSignals: true,
+    // Unless batched, marking a job done is not awaited on stopping, and its failure ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: Object.fromEntries(jobs.map((job) => [job.name, toTask(job)])),
     parsedCronItems: parseCronItems(
       jobs.map(({ name, cron }) => ({
