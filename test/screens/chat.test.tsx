@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { deliverNudges } from '@/server/aiCoach/nudges';
 import { conversationsOf, pairInChat } from '@/test/support/chat';
 import { clock } from '@/test/support/clock';
@@ -19,8 +19,11 @@ const phone = setUpPhone(server);
 
 /** The chat draws its messages only once it knows its size. */
 async function layOutChat() {
-  const chat = await screen.findByTestId('GC_WRAPPER');
-  await act(async () => fireEvent(chat, 'layout', { nativeEvent: { layout: { height: 600 } } }));
+  await eventually(() => {
+    const chat = screen.getByTestId('GC_WRAPPER');
+    fireEvent(chat, 'layout', { nativeEvent: { layout: { height: 600 } } });
+    expect(chat).toHaveTextContent(/./);
+  });
 }
 
 async function write(text) {
@@ -82,11 +85,11 @@ describe('coach chat', () => {
     await endPremium();
 
     await phone.goOnline();
-    await layOutChat();
 
+    await expectToSee('See Premium');
+    await layOutChat();
     await expectToSee('Not sent. Writing to a coach needs Premium.');
     await expectToSee('Too late');
-    await expectToSee('See Premium');
   });
 });
 

@@ -23,3 +23,8 @@ export function openSocket({ url }, { token }) {
     socket.once('connect', () => resolve(socket)).once('connect_error', reject),
   );
 }
+
+/** An earlier change, such as that of a test's own set-up, may be announced first. */
+export function expectToHear(socket, event, payload) {
+  return expect.poll(() => socket.heard, { timeout: 15_000 }).toContainEqual([event, payload]);
+}

@@ -8,7 +8,7 @@ import {
   startsSeenBy,
 } from '@/test/support/consults';
 import { setUpServer } from '@/test/support/server';
-import { nextEvent, openSocket } from '@/test/support/sockets';
+import { expectToHear, openSocket } from '@/test/support/sockets';
 
 const server = setUpServer();
 const cancel = (person, { id }) => person.post(`/v1/consults/${id}/cancel`, {});
@@ -30,11 +30,11 @@ test.each([
 
 test('a coach can cancel, and the member is told', async () => {
   const { member, coach, consult } = await bookedConsult(server);
-  const told = nextEvent(await openSocket(server, member), 'changed');
+  const socket = await openSocket(server, member);
 
   await cancel(coach, consult);
 
-  expect(await told).toBe('calendar');
+  await expectToHear(socket, 'changed', 'calendar');
   expect(await consultsOf(member)).toMatchObject([{ state: 'cancelled', cancelledBy: 'coach' }]);
 });
 
@@ -74,9 +74,9 @@ test.each([
   ['deleting an account', deleteAccount],
 ])('%s tells whoever loses a consult', async (_name, retire) => {
   const { member, coach } = await bookedConsult(server);
-  const told = nextEvent(await openSocket(server, member), 'changed');
+  const socket = await openSocket(server, member);
 
   await retire(coach);
 
-  expect(await told).toBe('calendar');
+  await expectToHear(socket, 'changed', 'calendar');
 });
